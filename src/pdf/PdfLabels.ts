@@ -1,0 +1,21 @@
+/** Every printed text that is not the user's. No member receives user text. */
+export interface PdfLabels {
+  appName: string;
+  title: string;
+  warningTitle: string;
+  warningBody: string;
+  footer: string;
+  usedCode: string;
+  unreadableCode: string;
+  unreadableName: string;
+  continued: string;
+  noCodesNotice: string;
+  unreadableDetailsNotice: string;
+  placeholderNotice: string;
+  wrappedCodeNotice: string;
+  formatDate(timestamp: number): string;
+  formatExportDate(date: string): string;
+  formatSummary(serviceCount: number, unusedCount: number): string;
+  formatUnusedCount(unusedCount: number, totalCount: number): string;
+  formatPageNumber(pageNumber: number, pageCount: number): string;
+}

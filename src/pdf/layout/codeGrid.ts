@@ -1,0 +1,216 @@
+import type { ExportedCode } from '../../lib/vaultExport';
+import type { PdfLabels } from '../PdfLabels';
+import type { Typesetter } from '../text/loadTypesetter';
+import type { Glyph } from '../text/PdfFont';
+import { measureGlyphs, wrapCode } from '../text/wrapping';
+import type { PageCanvas } from './PageCanvas';
+import {
+  CARD_INNER_LEFT,
+  CARD_INNER_WIDTH,
+  colors,
+  textStyles,
+} from './printTheme';
+import type { TextStyle } from './printTheme';
+
+const MAX_COLUMN_COUNT = 3;
+const COLUMN_GAP = 12;
+const ELEMENT_GAP = 6;
+const CHECKBOX_SIZE = 7.5;
+const MIN_NUMBER_WIDTH = 11;
+const LINE_HEIGHT = textStyles.code.lineHeight;
+
+interface CodeCell {
+  number: Glyph[];
+  lines: Glyph[][];
+  style: TextStyle;
+  /** Null for an unused code. */
+  usedLabel: Glyph[] | null;
+  isReadable: boolean;
+}
+
+export interface CodeRow {
+  cells: CodeCell[];
+  height: number;
+  columnWidth: number;
+  numberWidth: number;
+}
+
+/** The distance from the left edge of a cell to its code. */
+function getCodeIndent(numberWidth: number): number {
+  return numberWidth + CHECKBOX_SIZE + 2 * ELEMENT_GAP;
+}
+
+function getCodeStyle({ value, status }: ExportedCode): TextStyle {
+  if (value === null) {
+    return textStyles.unreadableCode;
+  }
+  return status === 'used' ? textStyles.usedCode : textStyles.code;
+}
+
+/** Uses as many columns as the widest code allows, so that only a full-width code wraps. */
+export function layOutCodeRows(
+  codes: ExportedCode[],
+  typesetter: Typesetter,
+  labels: PdfLabels,
+): CodeRow[] {
+  const usedLabel = typesetter.shapeText(
+    labels.usedCode,
+    textStyles.usedLabel.weight,
+  );
+  const entries = [...codes]
+    .sort((first, second) => first.position - second.position)
+    .map((code) => ({
+      code,
+      style: getCodeStyle(code),
+      number: typesetter.shapeText(
+        String(code.listNumber ?? code.position),
+        textStyles.codeNumber.weight,
+      ),
+      glyphs:
+        code.value === null
+          ? typesetter.shapeText(
+              labels.unreadableCode,
+              textStyles.unreadableCode.weight,
+            )
+          : typesetter.shapeCode(code.value),
+    }));
+
+  const numberWidth = Math.max(
+    MIN_NUMBER_WIDTH,
+    ...entries.map(({ number }) =>
+      measureGlyphs(number, textStyles.codeNumber.size),
+    ),
+  );
+  const codeWidth = Math.max(
+    0,
+    ...entries.map(({ glyphs, style }) => measureGlyphs(glyphs, style.size)),
+  );
+  const reservedWidth =
+    getCodeIndent(numberWidth) +
+    ELEMENT_GAP +
+    measureGlyphs(usedLabel, textStyles.usedLabel.size);
+  const fittingColumnCount = Math.floor(
+    (CARD_INNER_WIDTH + COLUMN_GAP) / (reservedWidth + codeWidth + COLUMN_GAP),
+  );
+  const columnCount = Math.max(
+    1,
+    Math.min(MAX_COLUMN_COUNT, fittingColumnCount),
+  );
+  const columnWidth = (CARD_INNER_WIDTH + COLUMN_GAP) / columnCount;
+
+  const cells = entries.map(({ code, style, number, glyphs }) => ({
+    number,
+    lines: wrapCode(
+      glyphs,
+      style.size,
+      CARD_INNER_WIDTH - reservedWidth,
+      typesetter,
+    ),
+    style,
+    usedLabel: code.status === 'used' ? usedLabel : null,
+    isReadable: code.value !== null,
+  }));
+
+  // Numbers run down each column.
+  const rowCount = Math.ceil(cells.length / columnCount);
+  return Array.from({ length: rowCount }, (_, rowIndex) => {
+    const rowCells = cells.filter(
+      (_cell, index) => index % rowCount === rowIndex,
+    );
+    const lineCount = Math.max(...rowCells.map((cell) => cell.lines.length));
+    return {
+      cells: rowCells,
+      height: lineCount * LINE_HEIGHT,
+      columnWidth,
+      numberWidth,
+    };
+  });
+}
+
+function drawCheckbox(
+  canvas: PageCanvas,
+  x: number,
+  lineTop: number,
+  isChecked: boolean,
+): void {
+  const y = lineTop + (LINE_HEIGHT - CHECKBOX_SIZE) / 2;
+  canvas.strokeRectangle(
+    { x, y, width: CHECKBOX_SIZE, height: CHECKBOX_SIZE },
+    colors.controlBorder,
+    0.6,
+  );
+  if (isChecked) {
+    canvas.strokePolyline(
+      [
+        [x + 1.7, y + 4],
+        [x + 3.2, y + 5.5],
+        [x + 5.9, y + 2],
+      ],
+      colors.text,
+      1,
+    );
+  }
+}
+
+function drawCodeCell(
+  canvas: PageCanvas,
+  { number, lines, style, usedLabel, isReadable }: CodeCell,
+  numberWidth: number,
+  x: number,
+  y: number,
+): void {
+  const codeLeft = x + getCodeIndent(numberWidth);
+  canvas.drawRightAlignedText(
+    number,
+    x + numberWidth,
+    y,
+    textStyles.codeNumber,
+  );
+  canvas.drawTextLines(lines, codeLeft, y, style);
+  if (isReadable) {
+    drawCheckbox(canvas, x + numberWidth + ELEMENT_GAP, y, usedLabel !== null);
+  }
+  if (!usedLabel) {
+    return;
+  }
+
+  lines.forEach((line, index) => {
+    const lineTop = y + index * LINE_HEIGHT;
+    const lineMiddle = lineTop + LINE_HEIGHT / 2;
+    const codeRight = codeLeft + measureGlyphs(line, style.size);
+    if (isReadable) {
+      canvas.strokePolyline(
+        [
+          [codeLeft - 1, lineMiddle],
+          [codeRight + 1, lineMiddle],
+        ],
+        colors.text,
+        0.6,
+      );
+    }
+    if (index === lines.length - 1) {
+      canvas.drawText(
+        usedLabel,
+        codeRight + ELEMENT_GAP,
+        lineTop,
+        textStyles.usedLabel,
+      );
+    }
+  });
+}
+
+export function drawCodeRow(
+  canvas: PageCanvas,
+  { cells, columnWidth, numberWidth }: CodeRow,
+  y: number,
+): void {
+  cells.forEach((cell, columnIndex) => {
+    drawCodeCell(
+      canvas,
+      cell,
+      numberWidth,
+      CARD_INNER_LEFT + columnIndex * columnWidth,
+      y,
+    );
+  });
+}
