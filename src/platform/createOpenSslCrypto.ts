@@ -69,12 +69,17 @@ function getCbcAlgorithm(key: Uint8Array): CbcAlgorithm {
   return key.length === 16 ? 'aes-128-cbc' : 'aes-256-cbc';
 }
 
+/** Both modules return Buffers, whose `slice` aliases memory instead of copying it. */
+function toPlainBytes(buffer: Uint8Array): Uint8Array {
+  return new Uint8Array(buffer.buffer, buffer.byteOffset, buffer.length);
+}
+
 export function createOpenSslCrypto(openSsl: OpenSslModule): CryptoProvider {
   return {
-    getRandomBytes: (byteCount) => openSsl.randomBytes(byteCount),
+    getRandomBytes: (byteCount) => toPlainBytes(openSsl.randomBytes(byteCount)),
 
     computeHash: (algorithm, data) =>
-      openSsl.createHash(algorithm).update(data).digest(),
+      toPlainBytes(openSsl.createHash(algorithm).update(data).digest()),
 
     derivePbkdf2Key: (password, salt, iterationCount) =>
       new Promise((resolve, reject) => {
@@ -86,7 +91,7 @@ export function createOpenSslCrypto(openSsl: OpenSslModule): CryptoProvider {
           'sha256',
           (error, key) => {
             if (key) {
-              resolve(key);
+              resolve(toPlainBytes(key));
             } else {
               reject(error ?? new Error('pbkdf2 returned no key'));
             }
@@ -130,7 +135,7 @@ export function createOpenSslCrypto(openSsl: OpenSslModule): CryptoProvider {
       } catch {
         return null;
       }
-      return plaintext;
+      return toPlainBytes(plaintext);
     },
 
     encryptCbc(plaintext, { key, iv, hasPadding }) {

@@ -1,0 +1,9 @@
+/** Tests the `code` that a native module passed to `reject`. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    error.code === code
+  );
+}
