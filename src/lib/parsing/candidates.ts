@@ -1,0 +1,157 @@
+import { MIN_CODE_LENGTH } from '../limits';
+import type { TextKind } from './classifyText';
+import { getCodePattern } from './codePattern';
+import { parseListNumber } from './listNumbers';
+import { readEntries, type Entry } from './readEntries';
+import type { Token } from './tokenize';
+import { FUNCTION_WORDS } from './vocabulary';
+
+export type Position =
+  /** The line has no words besides. */
+  | 'row'
+  /** Starts the line, follows a label or fills a table cell. */
+  | 'field'
+  | 'sentence';
+
+/** Text that may be a code. */
+export interface Candidate {
+  value: string;
+  kind: TextKind;
+  pattern: string;
+  listNumber: number | null;
+  isUsed: boolean;
+  lineIndex: number;
+  position: Position;
+  /** The words before it on its line. */
+  label: string;
+  hasColon: boolean;
+  /** The previous line, if it has only words. */
+  heading: string;
+}
+
+const SHORT_NUMBER = /^\d{1,5}$/;
+const SENTENCE_END = /[!?]+$/;
+const MAX_FIELD_WORD_COUNT = 4;
+const MAX_LABEL_WORD_COUNT = 3;
+
+/** Returns whether a line of `entries` has words that are not entries of a list. */
+function hasProse(entries: Entry[]): boolean {
+  const hasCode = entries.some(({ kind }) => kind === 'code');
+  return entries.some(
+    ({ kind, isWholeCell, isLabel }) =>
+      kind === 'address' ||
+      (kind !== 'code' && (!isWholeCell || isLabel)) ||
+      (kind === 'caption' && hasCode),
+  );
+}
+
+function getLabel(entries: Entry[], index: number): string {
+  const words: string[] = [];
+  for (let offset = 1; offset <= MAX_LABEL_WORD_COUNT; offset += 1) {
+    const entry = entries[index - offset];
+    if (!entry || (entry.kind === 'code' && !entry.isLabel)) {
+      break;
+    }
+    words.unshift(entry.value);
+  }
+  return words.join(' ');
+}
+
+function createCandidate(
+  { value, kind, listNumber, isUsed }: Entry,
+  lineIndex: number,
+  heading: string,
+): Candidate {
+  return {
+    value,
+    kind,
+    pattern: getCodePattern(value),
+    listNumber,
+    isUsed,
+    lineIndex,
+    position: 'row',
+    label: '',
+    hasColon: false,
+    heading,
+  };
+}
+
+/** Returns the candidates of a line that has prose. */
+function findEmbeddedCandidates(
+  entries: Entry[],
+  lineIndex: number,
+): Candidate[] {
+  const words = entries.filter(({ kind }) => kind !== 'code');
+  const isSentence = words.some(({ value }) => FUNCTION_WORDS.has(value));
+  const candidates: Candidate[] = [];
+  entries.forEach((entry, index) => {
+    const hasColon = entries[index - 1]?.isLabel === true;
+    const isStandalone =
+      entry.isWholeCell || (words.length === 1 && entries.length > 1);
+    const isValue =
+      entry.isWholeCell && (hasColon || entry.listNumber !== null);
+    const isCandidate =
+      entry.kind === 'code'
+        ? entry.value.length >= MIN_CODE_LENGTH || isValue
+        : !entry.isLabel &&
+          (entry.kind === 'word'
+            ? isStandalone
+            : isValue && entry.kind !== 'address');
+    if (!isCandidate) {
+      return;
+    }
+    const isField =
+      index === 0 ||
+      hasColon ||
+      isValue ||
+      (!isSentence &&
+        (entry.isWholeCell || words.length <= MAX_FIELD_WORD_COUNT));
+    const value = entry.isWholeCell
+      ? entry.value
+      : entry.value.replace(SENTENCE_END, '');
+    // Next to words, a short number is more often a year or a count.
+    const kind = SHORT_NUMBER.test(value) ? 'word' : entry.kind;
+    const candidate = createCandidate({ ...entry, value, kind }, lineIndex, '');
+    candidate.position = isField ? 'field' : 'sentence';
+    candidate.label = getLabel(entries, index);
+    candidate.hasColon = hasColon;
+    candidates.push(candidate);
+  });
+  return candidates;
+}
+
+/** Returns the candidates of all lines in reading order, and whether any line has prose. */
+export function findCandidates(tokenLines: Token[][]): {
+  candidates: Candidate[];
+  isPlainList: boolean;
+} {
+  const candidates: Candidate[] = [];
+  let isPlainList = true;
+  let heading = '';
+  let danglingNumber: number | null = null;
+  tokenLines.forEach((tokens, lineIndex) => {
+    const lastToken = tokens[tokens.length - 1];
+    if (!lastToken) {
+      return;
+    }
+    const entries = readEntries(tokens);
+    if (entries[0]) {
+      entries[0].listNumber ??= danglingNumber;
+    }
+    if (hasProse(entries)) {
+      isPlainList = false;
+      candidates.push(...findEmbeddedCandidates(entries, lineIndex));
+    } else {
+      for (const entry of entries) {
+        candidates.push(createCandidate(entry, lineIndex, heading));
+      }
+    }
+    const hasCode = entries.some(({ kind }) => kind === 'code');
+    heading = hasCode ? '' : getLabel(entries, entries.length);
+    danglingNumber =
+      lastToken.kind === 'listNumber' && entries.length <= 2
+        ? parseListNumber(lastToken)
+        : null;
+  });
+  return { candidates, isPlainList };
+}

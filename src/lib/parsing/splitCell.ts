@@ -1,0 +1,57 @@
+import { classifyText, isSingleCase } from './classifyText';
+import { getCodePattern } from './codePattern';
+import { joinGroups, type Segment } from './joinGroups';
+import { FUNCTION_WORDS, isKnownWord } from './vocabulary';
+
+const PHRASE = /^[A-Za-z][a-z]+(?: [a-z]{2,})+$/;
+const MIN_RECOVERY_PHRASE_WORD_COUNT = 12;
+const LETTER = /[A-Za-z]/;
+
+/** Returns whether all `segments` are codes side by side, of which some may look like words. */
+function isCodeSeries(segments: Segment[]): boolean {
+  const words = segments.filter((segment) => segment.kind !== 'code');
+  if (words.some(({ kind, value }) => kind !== 'word' || value.length <= 5)) {
+    return false;
+  }
+  const letterCodes = segments.filter(
+    ({ kind, value }) => kind === 'code' && LETTER.test(value),
+  );
+  const examples =
+    words.length === segments.length ? words.slice(0, 1) : letterCodes;
+  const patterns = new Set(examples.map(({ value }) => getCodePattern(value)));
+  return (
+    words.every(({ value }) => patterns.has(getCodePattern(value))) ||
+    segments.every(({ value }) => value.includes('-'))
+  );
+}
+
+/** `correct horse battery staple`: words without grammar, which form one code. */
+function readPhrase(texts: string[]): Segment | null {
+  const value = texts.join(' ');
+  if (!PHRASE.test(value) || texts.some((text) => FUNCTION_WORDS.has(text))) {
+    return null;
+  }
+  if (texts.length >= MIN_RECOVERY_PHRASE_WORD_COUNT) {
+    return { value, kind: 'code' };
+  }
+  const isHeading =
+    !isSingleCase(value) ||
+    texts.filter(isKnownWord).length * 2 >= texts.length;
+  return isHeading ? null : { value, kind: 'word' };
+}
+
+/** Splits a cell, the `texts` between two separators, into codes and words. */
+export function splitCell(texts: string[]): Segment[] {
+  if (texts.length === 1) {
+    return texts.map((value) => ({ value, kind: classifyText(value) }));
+  }
+  const segments = joinGroups(texts);
+  if (segments.length === 1) {
+    return segments;
+  }
+  if (isCodeSeries(segments)) {
+    return segments.map(({ value }) => ({ value, kind: 'code' }));
+  }
+  const phrase = readPhrase(texts);
+  return phrase ? [phrase] : segments;
+}
