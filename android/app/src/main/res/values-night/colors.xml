@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0C0A09</color>
+    <color name="accent_text">#FBBF24</color>
+</resources>
