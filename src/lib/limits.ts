@@ -10,6 +10,8 @@ export const MAX_LOW_THRESHOLD = 10;
 export const MIN_CODE_LENGTH = 4;
 /** Counted without spaces and dashes. */
 export const MAX_CODE_LENGTH = 64;
+/** Counted with spaces and dashes. */
+export const MAX_STORED_CODE_LENGTH = 256;
 
 export const MIN_PIN_LENGTH = 6;
 export const MAX_PIN_LENGTH = 12;
