@@ -8,6 +8,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_SERVICE_COUNT,
+  MAX_STORED_CODE_LENGTH,
   MIN_CODE_LENGTH,
 } from '../lib/limits';
 import type { VaultExport } from '../lib/vaultExport';
@@ -18,7 +19,6 @@ export const MAX_ATTACHMENT_BYTES = 64 * 1024 * 1024;
 
 const FORMAT_NAME = 'sparekey-export';
 const FORMAT_VERSION = 1;
-const MAX_TYPED_CODE_LENGTH = 256;
 /** The last millisecond of the year 9999. */
 const MAX_TIMESTAMP = 253_402_300_799_999;
 
@@ -44,7 +44,7 @@ function createStringSchema(
 const timestampSchema = createIntegerSchema(0, MAX_TIMESTAMP);
 
 const codeValueSchema = v.pipe(
-  createStringSchema(MIN_CODE_LENGTH, MAX_TYPED_CODE_LENGTH),
+  createStringSchema(MIN_CODE_LENGTH, MAX_STORED_CODE_LENGTH),
   v.check((value) => value.replace(/[\s-]/g, '').length <= MAX_CODE_LENGTH),
 );
 

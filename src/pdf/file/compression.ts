@@ -1,4 +1,4 @@
-import { Deflate, Inflate } from 'pako';
+import pako from 'pako';
 import { PDFName, PDFRawStream } from 'pdf-lib';
 import type { PDFContext } from 'pdf-lib';
 import { concatBytes } from '../../lib/bytes';
@@ -11,7 +11,7 @@ async function deflateBytes(
   bytes: Uint8Array,
   onChunk: () => Promise<void>,
 ): Promise<Uint8Array> {
-  const deflater = new Deflate({ level: 1 });
+  const deflater = new pako.Deflate({ level: 1 });
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
     const end = offset + CHUNK_BYTES;
     deflater.push(bytes.subarray(offset, end), end >= bytes.length);
@@ -65,7 +65,7 @@ export async function inflateBytes(
 ): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  const inflater = new Inflate({ chunkSize: CHUNK_BYTES });
+  const inflater = new pako.Inflate({ chunkSize: CHUNK_BYTES });
   inflater.onData = (chunk: Uint8Array): void => {
     byteCount += chunk.length;
     if (byteCount > maxByteCount) {

@@ -1,3 +1,4 @@
+import { summarizeExport } from '../../lib/summarizeExport';
 import type { VaultExport } from '../../lib/vaultExport';
 import type { PdfLabels } from '../PdfLabels';
 import { hasPlaceholder } from '../text/loadTypesetter';
@@ -47,7 +48,7 @@ export class PageFrame {
   private readonly summary: string;
 
   constructor(
-    { exportedAt, services }: VaultExport,
+    vaultExport: VaultExport,
     private readonly typesetter: Typesetter,
     private readonly labels: PdfLabels,
   ) {
@@ -63,6 +64,7 @@ export class PageFrame {
       2 * WARNING_PADDING;
     this.firstPageTop = WARNING_TOP + this.warningHeight + SECTION_GAP;
 
+    const { exportedAt } = vaultExport;
     // The device locale can use a script that the fonts lack, such as Arabic or Thai.
     const localeDate = labels.formatDate(exportedAt);
     this.exportDate = labels.formatExportDate(
@@ -71,10 +73,8 @@ export class PageFrame {
         : localeDate,
     );
 
-    const unusedCodes = services.flatMap(({ codes }) =>
-      codes.filter((code) => code.status === 'unused'),
-    );
-    this.summary = labels.formatSummary(services.length, unusedCodes.length);
+    const { serviceCount, unusedCodeCount } = summarizeExport(vaultExport);
+    this.summary = labels.formatSummary(serviceCount, unusedCodeCount);
   }
 
   drawHeader(canvas: PageCanvas, pageNumber: number): void {

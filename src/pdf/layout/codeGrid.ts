@@ -3,23 +3,17 @@ import type { PdfLabels } from '../PdfLabels';
 import type { Typesetter } from '../text/loadTypesetter';
 import type { Glyph } from '../text/PdfFont';
 import { measureGlyphs, wrapCode } from '../text/wrapping';
-import type { PageCanvas } from './PageCanvas';
-import {
-  CARD_INNER_LEFT,
-  CARD_INNER_WIDTH,
-  colors,
-  textStyles,
-} from './printTheme';
+import { CARD_INNER_WIDTH, textStyles } from './printTheme';
 import type { TextStyle } from './printTheme';
 
 const MAX_COLUMN_COUNT = 3;
 const COLUMN_GAP = 12;
-const ELEMENT_GAP = 6;
-const CHECKBOX_SIZE = 7.5;
+export const ELEMENT_GAP = 6;
+export const CHECKBOX_SIZE = 7.5;
 const MIN_NUMBER_WIDTH = 11;
-const LINE_HEIGHT = textStyles.code.lineHeight;
+export const LINE_HEIGHT = textStyles.code.lineHeight;
 
-interface CodeCell {
+export interface CodeCell {
   number: Glyph[];
   lines: Glyph[][];
   style: TextStyle;
@@ -36,7 +30,7 @@ export interface CodeRow {
 }
 
 /** The distance from the left edge of a cell to its code. */
-function getCodeIndent(numberWidth: number): number {
+export function getCodeIndent(numberWidth: number): number {
   return numberWidth + CHECKBOX_SIZE + 2 * ELEMENT_GAP;
 }
 
@@ -124,93 +118,5 @@ export function layOutCodeRows(
       columnWidth,
       numberWidth,
     };
-  });
-}
-
-function drawCheckbox(
-  canvas: PageCanvas,
-  x: number,
-  lineTop: number,
-  isChecked: boolean,
-): void {
-  const y = lineTop + (LINE_HEIGHT - CHECKBOX_SIZE) / 2;
-  canvas.strokeRectangle(
-    { x, y, width: CHECKBOX_SIZE, height: CHECKBOX_SIZE },
-    colors.controlBorder,
-    0.6,
-  );
-  if (isChecked) {
-    canvas.strokePolyline(
-      [
-        [x + 1.7, y + 4],
-        [x + 3.2, y + 5.5],
-        [x + 5.9, y + 2],
-      ],
-      colors.text,
-      1,
-    );
-  }
-}
-
-function drawCodeCell(
-  canvas: PageCanvas,
-  { number, lines, style, usedLabel, isReadable }: CodeCell,
-  numberWidth: number,
-  x: number,
-  y: number,
-): void {
-  const codeLeft = x + getCodeIndent(numberWidth);
-  canvas.drawRightAlignedText(
-    number,
-    x + numberWidth,
-    y,
-    textStyles.codeNumber,
-  );
-  canvas.drawTextLines(lines, codeLeft, y, style);
-  if (isReadable) {
-    drawCheckbox(canvas, x + numberWidth + ELEMENT_GAP, y, usedLabel !== null);
-  }
-  if (!usedLabel) {
-    return;
-  }
-
-  lines.forEach((line, index) => {
-    const lineTop = y + index * LINE_HEIGHT;
-    const lineMiddle = lineTop + LINE_HEIGHT / 2;
-    const codeRight = codeLeft + measureGlyphs(line, style.size);
-    if (isReadable) {
-      canvas.strokePolyline(
-        [
-          [codeLeft - 1, lineMiddle],
-          [codeRight + 1, lineMiddle],
-        ],
-        colors.text,
-        0.6,
-      );
-    }
-    if (index === lines.length - 1) {
-      canvas.drawText(
-        usedLabel,
-        codeRight + ELEMENT_GAP,
-        lineTop,
-        textStyles.usedLabel,
-      );
-    }
-  });
-}
-
-export function drawCodeRow(
-  canvas: PageCanvas,
-  { cells, columnWidth, numberWidth }: CodeRow,
-  y: number,
-): void {
-  cells.forEach((cell, columnIndex) => {
-    drawCodeCell(
-      canvas,
-      cell,
-      numberWidth,
-      CARD_INNER_LEFT + columnIndex * columnWidth,
-      y,
-    );
   });
 }

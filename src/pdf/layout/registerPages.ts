@@ -4,11 +4,12 @@ import type { PdfLabels } from '../PdfLabels';
 import type { ProgressReporter } from '../progress';
 import type { Typesetter } from '../text/loadTypesetter';
 import type { PdfFont } from '../text/PdfFont';
+import { drawServiceCard } from './drawServiceCard';
 import { PageCanvas } from './PageCanvas';
 import { PageFrame } from './PageFrame';
 import { paginateCards } from './paginateCards';
 import { PAGE_HEIGHT, PAGE_WIDTH } from './printTheme';
-import { drawServiceCard, layOutServiceCard } from './serviceCard';
+import { layOutServiceCard } from './serviceCard';
 import type { ServiceCard } from './serviceCard';
 
 const SERVICES_PER_YIELD = 20;

@@ -4,29 +4,14 @@ import { hasPlaceholder } from '../text/loadTypesetter';
 import type { Typesetter } from '../text/loadTypesetter';
 import type { Glyph } from '../text/PdfFont';
 import { wrapText } from '../text/wrapping';
-import { drawCodeRow, layOutCodeRows } from './codeGrid';
+import { layOutCodeRows } from './codeGrid';
 import type { CodeRow } from './codeGrid';
-import type { PageCanvas } from './PageCanvas';
-import {
-  CARD_INNER_LEFT,
-  CARD_INNER_WIDTH,
-  CARD_PADDING,
-  CARD_RADIUS,
-  colors,
-  CONTENT_RIGHT,
-  CONTENT_WIDTH,
-  PAGE_MARGIN,
-  textStyles,
-} from './printTheme';
+import { CARD_INNER_WIDTH, textStyles } from './printTheme';
 import type { TextStyle } from './printTheme';
 
-const SECTION_PADDING = 8;
-const NOTICE_GAP = 4;
-const METER_WIDTH = 84;
-const METER_HEIGHT = 3;
-const METER_SEGMENT_GAP = 1.5;
-const MAX_METER_SEGMENT_COUNT = 20;
-const CARD_INNER_RIGHT = CONTENT_RIGHT - CARD_PADDING;
+export const SECTION_PADDING = 8;
+export const NOTICE_GAP = 4;
+export const METER_WIDTH = 84;
 const NAME_WIDTH = CARD_INNER_WIDTH - METER_WIDTH - 16;
 const MIN_HEADER_TEXT_HEIGHT = 24;
 
@@ -37,6 +22,7 @@ export interface ServiceCard {
   /** Added to `subtitleLines` on the later pages of a split card. */
   continuedLine: Glyph[];
   countLine: Glyph[];
+  /** Excludes unreadable codes, which the printout cannot supply. */
   unusedCount: number;
   totalCount: number;
   rows: CodeRow[];
@@ -96,7 +82,7 @@ export function layOutServiceCard(
     labels,
   );
   const unusedCount = service.codes.filter(
-    (code) => code.status === 'unused',
+    (code) => code.status === 'unused' && code.value !== null,
   ).length;
   const totalCount = service.codes.length;
 
@@ -121,7 +107,7 @@ export function layOutServiceCard(
   };
 }
 
-function measureHeaderText({
+export function measureHeaderText({
   nameLines,
   nameStyle,
   subtitleLines,
@@ -132,7 +118,7 @@ function measureHeaderText({
   );
 }
 
-function measureHeader(card: ServiceCard): number {
+export function measureHeader(card: ServiceCard): number {
   return (
     Math.max(MIN_HEADER_TEXT_HEIGHT, measureHeaderText(card)) +
     2 * SECTION_PADDING
@@ -146,105 +132,4 @@ export function measureServiceCard(card: ServiceCard): number {
       ? card.noticeLines.length * textStyles.caption.lineHeight + 2 * NOTICE_GAP
       : 0;
   return measureHeader(card) + rowsHeight + noticesHeight + 2 * SECTION_PADDING;
-}
-
-function drawMeter(
-  canvas: PageCanvas,
-  { unusedCount, totalCount }: ServiceCard,
-  y: number,
-): void {
-  const track = {
-    x: CARD_INNER_RIGHT - METER_WIDTH,
-    y,
-    width: METER_WIDTH,
-    height: METER_HEIGHT,
-  };
-  if (totalCount > MAX_METER_SEGMENT_COUNT) {
-    canvas.fillRectangle(track, colors.border);
-    if (unusedCount > 0) {
-      canvas.fillRectangle(
-        { ...track, width: (METER_WIDTH * unusedCount) / totalCount },
-        colors.meter,
-      );
-    }
-    return;
-  }
-  const pitch = (METER_WIDTH + METER_SEGMENT_GAP) / totalCount;
-  for (let index = 0; index < totalCount; index++) {
-    canvas.fillRectangle(
-      {
-        x: track.x + index * pitch,
-        y,
-        width: pitch - METER_SEGMENT_GAP,
-        height: METER_HEIGHT,
-      },
-      index < unusedCount ? colors.meter : colors.border,
-    );
-  }
-}
-
-function drawHeader(canvas: PageCanvas, card: ServiceCard, y: number): void {
-  const height = measureHeader(card);
-  const band = { x: PAGE_MARGIN, y, width: CONTENT_WIDTH, height };
-  // The second rectangle squares the lower corners of the first.
-  canvas.fillRectangle({ ...band, radius: CARD_RADIUS }, colors.surfaceMuted);
-  canvas.fillRectangle(
-    { ...band, y: y + CARD_RADIUS, height: height - CARD_RADIUS },
-    colors.surfaceMuted,
-  );
-
-  const nameTop = y + (height - measureHeaderText(card)) / 2;
-  const subtitleTop = canvas.drawTextLines(
-    card.nameLines,
-    CARD_INNER_LEFT,
-    nameTop,
-    card.nameStyle,
-  );
-  canvas.drawTextLines(
-    card.subtitleLines,
-    CARD_INNER_LEFT,
-    subtitleTop,
-    textStyles.secondary,
-  );
-
-  const middle = y + height / 2;
-  canvas.drawRightAlignedText(
-    card.countLine,
-    CARD_INNER_RIGHT,
-    middle - 12,
-    textStyles.strong,
-  );
-  drawMeter(canvas, card, middle + 5.5);
-}
-
-export function drawServiceCard(
-  canvas: PageCanvas,
-  card: ServiceCard,
-  y: number,
-): void {
-  drawHeader(canvas, card, y);
-
-  let rowTop = y + measureHeader(card) + SECTION_PADDING;
-  for (const row of card.rows) {
-    drawCodeRow(canvas, row, rowTop);
-    rowTop += row.height;
-  }
-  canvas.drawTextLines(
-    card.noticeLines,
-    CARD_INNER_LEFT,
-    rowTop + NOTICE_GAP,
-    textStyles.caption,
-  );
-
-  canvas.strokeRectangle(
-    {
-      x: PAGE_MARGIN,
-      y,
-      width: CONTENT_WIDTH,
-      height: measureServiceCard(card),
-      radius: CARD_RADIUS,
-    },
-    colors.border,
-    0.75,
-  );
 }

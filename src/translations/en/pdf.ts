@@ -16,7 +16,7 @@ export const pdf = {
   usedCode: 'Used',
   unreadableCode: 'Unreadable, not exported',
   unreadableName: 'Unreadable name',
-  continued: 'Continued',
+  continued: 'Continued from the previous page',
   noCodesNotice: 'No codes are saved for this service.',
   unreadableDetailsNotice:
     'The name, account or notes of this service could not be read, so they are missing from this export.',
