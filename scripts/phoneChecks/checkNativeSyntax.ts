@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Language, Parser } from 'web-tree-sitter';
+import type { Node } from 'web-tree-sitter';
 import {
   ANDROID_SOURCE_PATH,
   findFiles,
@@ -25,6 +26,11 @@ function findNativeFiles(pattern: RegExp): string[] {
   );
 }
 
+function findInnermostError(node: Node): Node {
+  const child = node.children.find((candidate) => candidate?.hasError);
+  return child ? findInnermostError(child) : node;
+}
+
 function checkSourceFile(parser: Parser, filePath: string): string[] {
   const source = readFileSync(filePath, 'utf8').replace(
     CPP_NAME_PATTERN,
@@ -34,7 +40,7 @@ function checkSourceFile(parser: Parser, filePath: string): string[] {
   if (root && !root.hasError) {
     return [];
   }
-  const rowIndex = root?.descendantsOfType('ERROR')[0]?.startPosition.row ?? 0;
+  const rowIndex = root ? findInnermostError(root).startPosition.row : 0;
   return [
     `${path.relative(ROOT_PATH, filePath)}:${rowIndex + 1}: syntax error`,
   ];
