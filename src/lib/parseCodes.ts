@@ -1,18 +1,28 @@
 import { findCandidates, type Candidate } from './parsing/candidates';
 import { detachListMarkers, resolveListNumbers } from './parsing/listNumbers';
+import {
+  isLongText,
+  removeProseLines,
+  splitLongText,
+} from './parsing/longText';
 import { splitManually, type LocatedCode } from './parsing/manualSplit';
 import { removeMarkup } from './parsing/markup';
 import {
   normalizeCharacters,
   removeInvisibleCharacters,
 } from './parsing/normalizeText';
+import { recoverListRows } from './parsing/recoverListRows';
+import { recoverWordRows } from './parsing/recoverWordRows';
 import { findReference } from './parsing/reference';
 import { regroupCandidates } from './parsing/regroup';
 import { joinWrappedCodes, repairSeparators } from './parsing/repairLines';
 import { selectCodes } from './parsing/selectCodes';
-import { findSymbolCodeLengths, isSymbolCode } from './parsing/symbolCodes';
+import { listSkippedLines } from './parsing/skippedLines';
+
 import { rewriteTableRows } from './parsing/table';
-import { tokenizeLine, type Token } from './parsing/tokenize';
+import type { Token } from './parsing/tokenize';
+import { tokenizeLines } from './parsing/tokenizeLines';
+import { isKnownWord } from './parsing/vocabulary';
 
 export type SplitMode = 'auto' | 'line' | 'space';
 
@@ -33,86 +43,52 @@ export interface ParseResult {
 interface Selection {
   codes: LocatedCode[];
   rejected: Candidate[];
-  /** The lines as tokenized; a line that was joined to the previous one is empty. */
-  lines: string[];
 }
-
-/** A table rule or a list number that stands on its own line. */
-const LAYOUT_LINE = /^(?:[-=_|+: ]{3,}|\d\d?[.:)])$/;
 
 function trimLines(lines: string[]): string[] {
   return lines.map((line) => line.trim());
 }
 
-function tokenizeLines(lines: string[]): Token[][] {
-  const symbolCodeLengths = findSymbolCodeLengths(lines);
-  const tokenLines = lines.map((line): Token[] =>
-    isSymbolCode(line, symbolCodeLengths)
-      ? [{ kind: 'text', text: line, start: 0 }]
-      : tokenizeLine(line),
-  );
+function readTokens(lines: string[]): Token[][] {
+  const tokenLines = tokenizeLines(lines);
   resolveListNumbers(tokenLines);
   return tokenLines;
 }
 
 function selectAutomatically(text: string): Selection {
-  const rows = rewriteTableRows(
-    repairSeparators(removeMarkup(text)).split('\n'),
-  );
-  const lines = joinWrappedCodes(detachListMarkers(trimLines(rows)));
-  const { candidates, isPlainList } = findCandidates(tokenizeLines(lines));
+  const rows = rewriteTableRows(repairSeparators(text).split('\n'));
+  const lines = detachListMarkers(trimLines(rows));
+  const tokenLines = readTokens(lines);
+  const found = findCandidates(tokenLines);
+  let candidates = recoverWordRows(found.candidates, tokenLines);
   const reference = findReference(candidates);
-  const regroupedCandidates = reference
-    ? regroupCandidates(candidates, reference)
-    : candidates;
-  const codes = selectCodes(regroupedCandidates, reference, isPlainList);
-  const codeSet = new Set(codes);
-  const rejected = regroupedCandidates.filter(
-    (candidate) => candidate.kind !== 'caption' && !codeSet.has(candidate),
-  );
-  return { codes, rejected, lines };
-}
-
-function selectManually(text: string, splitMode: 'line' | 'space'): Selection {
-  const lines = detachListMarkers(trimLines(text.split('\n')));
-  const codes = splitManually(lines, tokenizeLines(lines), splitMode);
-  return { codes, rejected: [], lines };
-}
-
-function listSkippedLines(
-  sourceLines: string[],
-  { codes, rejected, lines }: Selection,
-): string[] {
-  const hasCode = sourceLines.map(() => false);
-  for (const { lineIndex } of codes) {
-    hasCode[lineIndex] = true;
+  candidates = regroupCandidates(candidates, reference);
+  if (reference && reference.count > 1) {
+    candidates = recoverListRows(candidates, tokenLines, reference);
   }
-  const skippedLines: string[] = [];
-  const listedValues = new Set<string>();
-  let rejectedIndex = 0;
-  sourceLines.forEach((sourceLine, lineIndex) => {
-    const line = sourceLine.trim();
-    const isJoined =
-      lines[lineIndex] === '' && hasCode[lineIndex - 1] && !line.includes('<');
-    if (isJoined && line !== '') {
-      hasCode[lineIndex] = true;
-    }
-    if (!hasCode[lineIndex] && line !== '' && !LAYOUT_LINE.test(line)) {
-      skippedLines.push(line);
-    }
-    for (
-      ;
-      rejected[rejectedIndex]?.lineIndex === lineIndex;
-      rejectedIndex += 1
-    ) {
-      const value = rejected[rejectedIndex]?.value ?? '';
-      if (hasCode[lineIndex] && !listedValues.has(value)) {
-        listedValues.add(value);
-        skippedLines.push(value);
-      }
-    }
-  });
-  return skippedLines;
+  const codes = selectCodes(candidates, reference, found.isPlainList);
+  const codeSet = new Set(codes);
+  const rejected = candidates.filter(
+    (candidate) => !codeSet.has(candidate) && !isKnownWord(candidate.value),
+  );
+  return { codes, rejected };
+}
+
+function selectFromText(text: string, splitMode: SplitMode): Selection {
+  if (isLongText(text)) {
+    return { codes: splitLongText(text, splitMode), rejected: [] };
+  }
+  if (splitMode === 'auto') {
+    return selectAutomatically(text);
+  }
+  const lines = detachListMarkers(trimLines(text.split('\n')));
+  const codes = splitManually(lines, readTokens(lines), splitMode);
+  return { codes, rejected: [] };
+}
+
+function removePageText(text: string): string {
+  const plainText = removeMarkup(text);
+  return isLongText(plainText) ? removeProseLines(plainText) : plainText;
 }
 
 /** Finds the backup codes in pasted `text`. docs/code-parsing.md describes the rules. */
@@ -120,18 +96,21 @@ export function parseCodes(
   text: string,
   splitMode: SplitMode = 'auto',
 ): ParseResult {
+  const isAutomatic = splitMode === 'auto';
   const visibleText = removeInvisibleCharacters(text);
-  const normalizedText = normalizeCharacters(visibleText);
-  const selection =
-    splitMode === 'auto'
-      ? selectAutomatically(normalizedText)
-      : selectManually(normalizedText, splitMode);
+  // Every later step keeps the line count, so a line index refers to this text.
+  const sourceText = isAutomatic ? joinWrappedCodes(visibleText) : visibleText;
+  const normalizedText = normalizeCharacters(sourceText);
+  const { codes, rejected } = selectFromText(
+    isAutomatic ? removePageText(normalizedText) : normalizedText,
+    splitMode,
+  );
   return {
-    codes: selection.codes.map(({ value, listNumber, isUsed }) => ({
-      value,
-      listNumber,
-      isUsed,
+    codes: codes.map((code) => ({
+      value: code.value,
+      listNumber: code.listNumber,
+      isUsed: code.isUsed,
     })),
-    skippedLines: listSkippedLines(visibleText.split('\n'), selection),
+    skippedLines: listSkippedLines(sourceText.split('\n'), codes, rejected),
   };
 }

@@ -4,6 +4,7 @@ import { getCodePattern } from './codePattern';
 import { parseListNumber } from './listNumbers';
 import { readEntries, type Entry } from './readEntries';
 import type { Token } from './tokenize';
+import { applyUsedLines } from './usedLines';
 import { FUNCTION_WORDS } from './vocabulary';
 
 export type Position =
@@ -76,28 +77,35 @@ function createCandidate(
   };
 }
 
+/** `isValue` means that `entry` fills the cell after a label or number; `isOnlyWord`, that the rest of its line is codes. */
+function isPossibleCode(
+  entry: Entry,
+  isValue: boolean,
+  isOnlyWord: boolean,
+): boolean {
+  if (entry.kind === 'code') {
+    return entry.value.length >= MIN_CODE_LENGTH || isValue;
+  }
+  if (entry.kind === 'address' || entry.isLabel) {
+    return false;
+  }
+  return entry.isWholeCell ? entry.kind === 'word' || isValue : isOnlyWord;
+}
+
 /** Returns the candidates of a line that has prose. */
 function findEmbeddedCandidates(
   entries: Entry[],
   lineIndex: number,
 ): Candidate[] {
   const words = entries.filter(({ kind }) => kind !== 'code');
-  const isSentence = words.some(({ value }) => FUNCTION_WORDS.has(value));
+  const isSentence =
+    words.length > 1 && words.some(({ value }) => FUNCTION_WORDS.has(value));
   const candidates: Candidate[] = [];
   entries.forEach((entry, index) => {
     const hasColon = entries[index - 1]?.isLabel === true;
-    const isStandalone =
-      entry.isWholeCell || (words.length === 1 && entries.length > 1);
     const isValue =
       entry.isWholeCell && (hasColon || entry.listNumber !== null);
-    const isCandidate =
-      entry.kind === 'code'
-        ? entry.value.length >= MIN_CODE_LENGTH || isValue
-        : !entry.isLabel &&
-          (entry.kind === 'word'
-            ? isStandalone
-            : isValue && entry.kind !== 'address');
-    if (!isCandidate) {
+    if (!isPossibleCode(entry, isValue, words.length === 1)) {
       return;
     }
     const isField =
@@ -125,18 +133,24 @@ export function findCandidates(tokenLines: Token[][]): {
   candidates: Candidate[];
   isPlainList: boolean;
 } {
+  const entryLines = tokenLines.map(readEntries);
+  applyUsedLines(tokenLines, entryLines);
   const candidates: Candidate[] = [];
   let isPlainList = true;
   let heading = '';
-  let danglingNumber: number | null = null;
+  // The numbers on the preceding lines. Several in a row are a column that was copied apart from its codes.
+  let danglingNumbers: number[] = [];
   tokenLines.forEach((tokens, lineIndex) => {
     const lastToken = tokens[tokens.length - 1];
     if (!lastToken) {
       return;
     }
-    const entries = readEntries(tokens);
+    const entries = entryLines[lineIndex] ?? [];
     if (entries[0]) {
-      entries[0].listNumber ??= danglingNumber;
+      if (danglingNumbers.length === 1) {
+        entries[0].listNumber ??= danglingNumbers[0] ?? null;
+      }
+      danglingNumbers = [];
     }
     if (hasProse(entries)) {
       isPlainList = false;
@@ -148,10 +162,9 @@ export function findCandidates(tokenLines: Token[][]): {
     }
     const hasCode = entries.some(({ kind }) => kind === 'code');
     heading = hasCode ? '' : getLabel(entries, entries.length);
-    danglingNumber =
-      lastToken.kind === 'listNumber' && entries.length <= 2
-        ? parseListNumber(lastToken)
-        : null;
+    if (lastToken.kind === 'listNumber') {
+      danglingNumbers.push(parseListNumber(lastToken));
+    }
   });
   return { candidates, isPlainList };
 }

@@ -1,3 +1,4 @@
+import { MIN_CODE_LENGTH } from '../limits';
 import { isKnownWord } from './vocabulary';
 
 export type TextKind =
@@ -12,14 +13,14 @@ export type TextKind =
 
 const DIGIT = /\d/;
 const ADDRESS =
-  /.@.[^@]*\.[a-z]{2,}$|^@[a-z]|\.(?:com|org|net|edu|gov|io|dev|app|me|co|uk|de|fr|txt|pdf|csv|json)(?:\/|$)/i;
+  /.@.[^@]*\.[a-z]{2,}$|^[a-z]*@[a-z][a-z\d_]*$|\.(?:com|org|net|edu|gov|io|dev|app|me|co|uk|de|fr|txt|pdf|csv|json)(?:\/|$)/i;
 const NAME_WITH_NUMBER =
-  /^(?:2FA|2SV|U2F|FIDO2|\d{1,2}(?:st|nd|rd|th))(?:$|[-!?][^\d]*$)|^\d{1,2}-[^\d-][^\dA-Z-]{3,}$|^\d?[A-Z][a-z]{3,}\d{0,3}$/;
+  /^(?:2FA|2SV|U2F|FIDO2|\d{1,2}(?:st|nd|rd|th))(?:$|[-!?][^\d]*$)|^\d{1,2}(?:-[^\d-][^\dA-Z-]{3,})+$|^\d?[A-Z][a-z]{3,}\d{0,3}$/;
 const ASCII_LETTERS = /^[A-Za-z]+(?:[-_.'/][A-Za-z]+)*[!?-]?$/;
 const ASCII_TEXT = /^[ -~]+$/;
 const NAME_CASE = /^[a-z]*(?:[A-Z][a-z]{2,}|[-_.'/][A-Za-z][a-z]*)*[!?]?$/;
 const CAPITALIZED = /^[A-Z][a-z]+$/;
-const EQUAL_GROUPS = /^(?:(?:[^-]{4}-){2,}[^-]{4})$/;
+const KEY_GROUPS = /^(?:[a-z]{4}(?:-[a-z]{4}){3,}|[A-Z]+(?:-[A-Z]+){2,})$/;
 const CONSONANT_CLUSTER = /sch|[cgpstw]h|ck|ng|s[ptz]|[crt]z|ll|ss|tt/gi;
 const UNPRONOUNCEABLE = /[b-df-hj-np-tv-xz]{4}|q[a-tv-z]|^[^aeiouy]+$/i;
 const MAX_ACRONYM_LENGTH = 5;
@@ -35,21 +36,25 @@ export function isPronounceable(text: string): boolean {
   );
 }
 
+export function isCapitalized(text: string): boolean {
+  return CAPITALIZED.test(text);
+}
+
 export function isSingleCase(text: string): boolean {
   return text === text.toLowerCase() || text === text.toUpperCase();
 }
 
 function classifyLetters(text: string): TextKind {
-  if (!isSingleCase(text)) {
+  if (!isSingleCase(text) && text.length >= MIN_CODE_LENGTH) {
     const isName =
-      CAPITALIZED.test(text) ||
+      isCapitalized(text) ||
       (NAME_CASE.test(text) && isPronounceable(text)) ||
       text.split('-').some((part) => part.length > 2 && isKnownWord(part));
     return isName ? 'caption' : 'code';
   }
   const isRandom =
     text.length > MAX_ACRONYM_LENGTH &&
-    (EQUAL_GROUPS.test(text) || !isPronounceable(text));
+    (KEY_GROUPS.test(text) || !isPronounceable(text));
   return isRandom ? 'code' : 'word';
 }
 

@@ -1,6 +1,7 @@
 import {
   classifyText,
   hasDigit,
+  isCapitalized,
   isPronounceable,
   isSingleCase,
   type TextKind,
@@ -15,9 +16,12 @@ export interface Segment {
 /** A single space joins groups of up to five characters and separates longer ones. */
 const GROUP = /^[A-Za-z\d]{1,5}$/;
 const HEX_LETTERS = /^[a-f]+$/i;
+const INNER_CAPITAL = /[a-z][A-Z]/;
 const NUMBER = /^\d+$/;
 const LOWERCASE_WORD = /^[a-z]{4,5}$/;
-const CAPITALIZED_WORD = /^[A-Z][a-z]+$/;
+
+/** `5 rows`, `10 left`. */
+const COUNT = /^\d\d? [a-z]{4,5}$/;
 
 function joinSegments(groups: Segment[]): Segment {
   const value = groups.map((group) => group.value).join(' ');
@@ -51,10 +55,15 @@ function createGroupTest(
     if (!isWholeCell && !groupLengths.has(value.length)) {
       return false;
     }
-    if (HEX_LETTERS.test(value) || !isPronounceable(value)) {
+    if (
+      HEX_LETTERS.test(value) ||
+      !isPronounceable(value) ||
+      INNER_CAPITAL.test(value)
+    ) {
       return true;
     }
-    if (CAPITALIZED_WORD.test(value)) {
+
+    if (isCapitalized(value)) {
       return !isNumeric && !isUppercase && groupLengths.has(value.length);
     }
     if (value === value.toUpperCase()) {
@@ -113,23 +122,30 @@ function joinRun(run: Segment[], isWholeCell: boolean): Segment[] {
 function joinLetterGroups(groups: Segment[]): Segment | null {
   const value = groups.map((group) => group.value).join(' ');
   const knownCount = groups.filter(
-    (group) => group.value.length > 2 && isKnownWord(group.value),
+    (group) => group.value.length > 3 && isKnownWord(group.value),
   ).length;
   if (!hasRegularLengths(groups) || knownCount * 3 > groups.length) {
     return null;
   }
-  const isRandom = groups.some(
-    (group) => group.value.length > 3 && !isPronounceable(group.value),
-  );
-  if (isRandom) {
+  // One unpronounceable group of three letters can be an acronym.
+  const randomLetterCount = groups
+    .filter((group) => !isPronounceable(group.value))
+    .reduce((count, group) => count + group.value.length, 0);
+  if (randomLetterCount > 3) {
     return { value, kind: 'code' };
   }
-  return isSingleCase(value) ? { value, kind: 'word' } : null;
+  const isSentence =
+    randomLetterCount === 0 &&
+    groups.some((group) => group.value.length > 1 && isKnownWord(group.value));
+  return isSingleCase(value) && !isSentence ? { value, kind: 'word' } : null;
 }
 
 /** Classifies the space-separated `texts` of one cell and joins those that are groups of one code. */
 export function joinGroups(texts: string[]): Segment[] {
   const tokens = texts.map((value) => ({ value, kind: classifyText(value) }));
+  if (COUNT.test(texts.join(' ')) && isPronounceable(texts[1] ?? '')) {
+    return tokens;
+  }
   if (texts.every((text) => GROUP.test(text))) {
     if (tokens.some((token) => token.kind === 'code')) {
       return joinRun(tokens, true);

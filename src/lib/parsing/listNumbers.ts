@@ -1,28 +1,42 @@
 import type { Token } from './tokenize';
 
 const BARE_NUMBER = /^\d\d?$/;
+const MAX_BARE_NUMBER = 99;
 const DIGITS = /\d+/;
 const MIN_GROUP_LENGTH = 3;
 const MIN_SEQUENCE_SHARE = 0.6;
 /** `-1234 5678` and `1-1234 5678`: a bullet or number that touches its code. */
-const ATTACHED_BULLET = /^[-+](?=[A-Za-z\d])/;
-const ATTACHED_NUMBER = /^(\d\d?)-(?=[A-Za-z\d]{3})/;
+const ATTACHED_BULLET = /^[-+*](?=[A-Za-z\d])/;
+const ATTACHED_NUMBER = /^(\d{1,3})[- ](?=[A-Za-z\d]{2})/;
 const MIN_ATTACHED_ROW_COUNT = 3;
 
 export function parseListNumber(token: Token): number {
   return Number(DIGITS.exec(token.text)?.[0]);
 }
 
-/** Returns whether most of `numbers` have a predecessor or successor among them, as row numbers do. */
-function isSequence(numbers: number[]): boolean {
+function getLongestRunLength(numbers: Set<number>): number {
+  let longestLength = 0;
+  let length = 0;
+  for (let number = 0; number <= MAX_BARE_NUMBER; number += 1) {
+    length = numbers.has(number) ? length + 1 : 0;
+    longestLength = Math.max(longestLength, length);
+  }
+  return longestLength;
+}
+
+/** Returns whether `tokens` count rows: most are consecutive, or they ascend from a single digit. */
+function isSequence(tokens: Token[]): boolean {
+  const numbers = tokens.map(parseListNumber);
   const numberSet = new Set(numbers);
-  const linkedCount = numbers.filter(
-    (number) => numberSet.has(number - 1) || numberSet.has(number + 1),
-  ).length;
-  return (
-    linkedCount >= numbers.length * MIN_SEQUENCE_SHARE &&
-    (linkedCount > 3 || numbers.some((number) => number <= 1))
-  );
+  const runLength = getLongestRunLength(numberSet);
+  const isConsecutive =
+    runLength >= numberSet.size * MIN_SEQUENCE_SHARE &&
+    (runLength > 2 || (runLength === 2 && numberSet.has(1)));
+  const isAscending =
+    numbers.length > 1 &&
+    tokens[0]?.text.length === 1 &&
+    numbers.every((number, index) => number > (numbers[index - 1] ?? -1));
+  return isConsecutive || isAscending;
 }
 
 /** Separates bullets and numbers from their codes when enough of `lines` show that they are not part of them. */
@@ -47,13 +61,19 @@ export function detachListMarkers(lines: string[]): string[] {
 }
 
 /** `78.` in `12 34 56 78.` ends a code and numbers nothing. */
-function restoreFinalGroup(token: Token, previous: Token | undefined): void {
+function restoreFinalGroup(
+  token: Token,
+  previous: Token | undefined,
+  next: Token | undefined,
+): void {
   const digits = token.text.slice(0, -1);
   if (
     previous?.kind === 'text' &&
     DIGITS.exec(token.text)?.[0] === digits &&
     (digits.length > 2 ||
-      (previous.text.length === digits.length && DIGITS.test(previous.text)))
+      (previous.text.length === digits.length &&
+        DIGITS.test(previous.text) &&
+        !DIGITS.test(next?.text ?? '')))
   ) {
     token.kind = 'text';
     token.text = digits;
@@ -69,7 +89,7 @@ export function resolveListNumbers(tokenLines: Token[][]): void {
   for (const tokens of tokenLines) {
     tokens.forEach((token, index) => {
       if (token.kind === 'listNumber') {
-        restoreFinalGroup(token, tokens[index - 1]);
+        restoreFinalGroup(token, tokens[index - 1], tokens[index + 1]);
       } else if (token.text.length <= 2 && BARE_NUMBER.test(token.text)) {
         const next = tokens[index + 1];
         const isFollowedByText = next?.kind === 'text';
@@ -86,7 +106,7 @@ export function resolveListNumbers(tokenLines: Token[][]): void {
   const hasOtherText = tokenLines.some((tokens) =>
     tokens.some((token) => token.kind === 'text' && token.text.length > 2),
   );
-  if (hasOtherText && isSequence(bareNumbers.map(parseListNumber))) {
+  if (hasOtherText && isSequence(bareNumbers)) {
     for (const token of bareNumbers) {
       token.kind = 'listNumber';
     }

@@ -1,6 +1,6 @@
 import type { ParsedCode } from '../parseCodes';
 import { parseListNumber } from './listNumbers';
-import { getTokenEnd, type Token } from './tokenize';
+import { getTokenEnd, isUsedMarker, type Token } from './tokenize';
 
 export interface LocatedCode extends ParsedCode {
   lineIndex: number;
@@ -14,12 +14,6 @@ function isContent({ kind }: Token): boolean {
     kind === 'metadata' ||
     kind === 'punctuation' ||
     kind === 'colon'
-  );
-}
-
-function isUsedMarker({ kind }: Token): boolean {
-  return (
-    kind === 'checkbox' || kind === 'usedMarker' || kind === 'strikethrough'
   );
 }
 
@@ -68,22 +62,30 @@ export function splitManually(
       : splitAtSpaces(tokens)) {
       let start: number | null = null;
       let end = 0;
-      let isUsed = false;
+      let hasLeadingMarker = false;
+      let hasTrailingMarker = false;
       for (const token of part) {
         if (isContent(token)) {
           start ??= token.start;
+          hasTrailingMarker = false;
           end = getTokenEnd(token);
         } else if (token.kind === 'listNumber' && start === null) {
           listNumber = parseListNumber(token);
-        } else if (token.kind === 'listNumber') {
+        } else if (
+          token.kind === 'listNumber' ||
+          (token.start === end && start !== null && token.text.startsWith('*'))
+        ) {
+          // A number after the text, and an asterisk that touches it, are part of it.
           end = getTokenEnd(token);
-        } else {
-          isUsed ||= isUsedMarker(token);
+        } else if (isUsedMarker(token)) {
+          hasLeadingMarker ||= start === null;
+          hasTrailingMarker = true;
         }
       }
       if (start === null) {
         continue;
       }
+      const isUsed = hasLeadingMarker || hasTrailingMarker;
       const text = line.slice(start, end).replace(WHITESPACE, ' ');
       for (const value of splitMode === 'line' ? [text] : text.split(' ')) {
         codes.push({ value, listNumber, isUsed, lineIndex });

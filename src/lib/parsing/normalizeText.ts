@@ -1,8 +1,9 @@
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-/** Controls, soft hyphens, zero-width and bidirectional marks, variation selectors and byte order marks. */
+/** Terminal colours, controls, soft hyphens, zero-width and bidirectional marks, variation selectors and byte order marks. */
 const INVISIBLE_CHARACTERS =
   // eslint-disable-next-line no-control-regex
-  /[\x00-\x08\x0e-\x1f\x7f\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]|[\ufe00-\ufe0f]/g;
+  /\x1b\[[\d;]{0,12}m|[\x00-\x08\x0e-\x1f\x7f\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]|[\ufe00-\ufe0f]/g;
+const BLANK_LINES = /\n{3,}/g;
 const FULL_WIDTH_CHARACTER = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 /** The low four bits of an Arabic-Indic or Persian digit are its value. */
@@ -21,14 +22,18 @@ const ASCII_REPLACEMENTS: [RegExp, string][] = [
   [/[‘’‚‛‹›]/g, "'"],
   [/[“”„‟«»「」『』]/g, '"'],
   [/[、،؛]/g, ','],
-  [/。/g, '. '],
+  // The second character turns a digit into a keycap emoji.
+  [/。|\u20e3/g, '. '],
   [/【/g, '['],
   [/】/g, ']'],
 ];
 
-/** Removes invisible characters and makes every line break a line feed. */
+/** Removes invisible characters and repeated blank lines, and makes every line break a line feed. */
 export function removeInvisibleCharacters(text: string): string {
-  return text.replace(LINE_BREAK, '\n').replace(INVISIBLE_CHARACTERS, '');
+  return text
+    .replace(LINE_BREAK, '\n')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(BLANK_LINES, '\n\n');
 }
 
 /** Replaces typographic and full-width characters by ASCII. Keeps the line count. */

@@ -1,4 +1,4 @@
-import type { TextKind } from './classifyText';
+import { hasDigit, type TextKind } from './classifyText';
 import { parseListNumber } from './listNumbers';
 import { splitCell } from './splitCell';
 import type { Token } from './tokenize';
@@ -11,10 +11,11 @@ export interface Entry {
   isUsed: boolean;
   /** Nothing but codes stands between the separators on either side. */
   isWholeCell: boolean;
-  /** A colon follows. */
+  /** A colon follows, or a dash and a code. */
   isLabel: boolean;
 }
 
+const NUMBERED_LABEL = /(?:code|key)s?[_-]?\d{0,2}$/i;
 const SPACED_DASH_GROUP = /^[A-Za-z\d]{3,5}$/;
 
 /** Returns whether `tokens[index]` is the dash of `4821 - 9034`, unlike that of `4821 9034 - 7712 6501`. */
@@ -32,6 +33,19 @@ function isInnerDash(tokens: Token[], index: number): boolean {
   );
 }
 
+/** Returns whether `tokens[index]` is the dash of `google - 4821 9034`. */
+function isLabelDash(tokens: Token[], index: number): boolean {
+  const left = tokens[index - 1]?.text ?? '';
+  const right = tokens[index + 1]?.text ?? '';
+  return (
+    index === 1 &&
+    tokens[index]?.text === '-' &&
+    !hasDigit(left) &&
+    hasDigit(right) &&
+    left.length !== right.length
+  );
+}
+
 /** Splits `tokens` into cells and attaches list numbers and used markers to their entries. */
 export function readEntries(tokens: Token[]): Entry[] {
   const entries: Entry[] = [];
@@ -46,7 +60,10 @@ export function readEntries(tokens: Token[]): Entry[] {
     const segments = splitCell(texts);
     const isWholeCell =
       segments.length === 1 || segments.every(({ kind }) => kind === 'code');
-    for (const { value, kind } of segments) {
+    for (const segment of segments) {
+      const { value } = segment;
+      const kind =
+        isLabel && NUMBERED_LABEL.test(value) ? 'caption' : segment.kind;
       const isUsed = isNextUsed || isStruck;
       const entry = { value, kind, listNumber, isUsed, isWholeCell, isLabel };
       entries.push(entry);
@@ -75,7 +92,7 @@ export function readEntries(tokens: Token[]): Entry[] {
     }
     const followsText = texts.length > 0;
     if (followsText) {
-      flushCell(token.kind === 'colon');
+      flushCell(token.kind === 'colon' || isLabelDash(tokens, index));
     }
     if (token.kind === 'listNumber') {
       // In `1. USED  6. 4821 9034` the marker belongs to row 1.

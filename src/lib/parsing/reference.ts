@@ -1,22 +1,24 @@
 import type { Candidate } from './candidates';
-import { METADATA_LABEL } from './vocabulary';
+import { CODE_LABEL, METADATA_LABEL } from './vocabulary';
 
 /** The most frequent pattern among the code-like candidates, and what is known about its list. */
 export interface Reference {
   pattern: string;
   /** The number of distinct values with `pattern`. */
   count: number;
+  /** The number of characters of a code with `pattern`. */
+  codeLength: number;
   hasLowercase: boolean;
   hasUppercase: boolean;
+  hasSymbols: boolean;
   isNumbered: boolean;
-  /** No code stands outside a sentence. */
-  isFromSentences: boolean;
   firstLineIndex: number;
   lastLineIndex: number;
   /** The number of codes with `pattern`, by line index. */
   countsByLine: Map<number, number>;
 }
 
+const SYMBOL = /[^A-Za-z\d -]/;
 const MIN_SENTENCE_CODE_LENGTH = 6;
 
 export function hasMetadataLabel({ label }: Candidate): boolean {
@@ -27,20 +29,47 @@ export function hasMetadataHeading({ heading }: Candidate): boolean {
   return heading !== '' && METADATA_LABEL.test(heading);
 }
 
-/** Returns the most reliable class of code-like `candidates` that is not empty. */
+/** Returns the number of lines from `lineIndex` to `list`, or 0 inside it. */
+export function getListDistance(lineIndex: number, list: Reference): number {
+  return Math.max(
+    list.firstLineIndex - lineIndex,
+    lineIndex - list.lastLineIndex,
+    0,
+  );
+}
+
+/** Returns whether `value` uses only the classes of characters that occur in `list`. */
+export function fitsAlphabet(value: string, list: Reference): boolean {
+  return (
+    (list.hasSymbols || !SYMBOL.test(value)) &&
+    (list.hasLowercase || value === value.toUpperCase()) &&
+    (list.hasUppercase || value === value.toLowerCase())
+  );
+}
+
+/** Returns the code-like `candidates` outside sentences, or those inside when there is no list. */
 function findAnchors(candidates: Candidate[]): Candidate[] {
   const codes = candidates.filter(
     (candidate) => candidate.kind === 'code' && !hasMetadataLabel(candidate),
   );
-  const classes = [
-    (code: Candidate) =>
-      code.position !== 'sentence' && !hasMetadataHeading(code),
-    (code: Candidate) =>
-      code.position !== 'sentence' ||
-      code.value.length >= MIN_SENTENCE_CODE_LENGTH,
-  ];
-  const isAnchor = classes.find((isMember) => codes.some(isMember));
-  return isAnchor ? codes.filter(isAnchor) : [];
+  const anchors = codes.filter(
+    (code) => code.position !== 'sentence' && !hasMetadataHeading(code),
+  );
+  const [firstAnchor] = anchors;
+  if (!firstAnchor) {
+    return codes.filter(
+      ({ position, value }) =>
+        position !== 'sentence' || value.length >= MIN_SENTENCE_CODE_LENGTH,
+    );
+  }
+  // `Your key is …` outweighs one shorter code-like text elsewhere.
+  const announcedCodes = codes.filter(
+    ({ label, value }) =>
+      value.length > firstAnchor.value.length && CODE_LABEL.test(label),
+  );
+  return anchors.length === 1 && announcedCodes.length > 0
+    ? announcedCodes
+    : anchors;
 }
 
 /** Returns the pattern with the most distinct values; a tie goes to the longer code. */
@@ -83,10 +112,11 @@ export function findReference(candidates: Candidate[]): Reference | null {
   return {
     pattern,
     count,
+    codeLength: members[0]?.value.length ?? 0,
     hasLowercase: characters !== characters.toUpperCase(),
     hasUppercase: characters !== characters.toLowerCase(),
+    hasSymbols: SYMBOL.test(characters),
     isNumbered: members.some(({ listNumber }) => listNumber !== null),
-    isFromSentences: members.every(({ position }) => position === 'sentence'),
     firstLineIndex: members[0]?.lineIndex ?? 0,
     lastLineIndex: members[members.length - 1]?.lineIndex ?? 0,
     countsByLine,

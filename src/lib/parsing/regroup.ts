@@ -2,6 +2,9 @@ import type { Candidate } from './candidates';
 import { getCodePattern } from './codePattern';
 import type { Reference } from './reference';
 
+const MIN_LIST_COUNT = 2;
+const LONG_WORDS = /^[a-z]{6,}(?: [a-z]{6,}){1,2}$/;
+
 /** Splits `4821 9034 7712 6501` in two when the other rows are like `1938 2746`. */
 function splitRepeats(candidate: Candidate, pattern: string): Candidate[] {
   const groups = candidate.value.split(' ');
@@ -21,12 +24,29 @@ function splitRepeats(candidate: Candidate, pattern: string): Candidate[] {
   }));
 }
 
+/** Splits a lone line of two or three long words, which no other line shows to be a phrase. */
+function splitLongWords(candidates: Candidate[]): Candidate[] {
+  const [candidate] = candidates;
+  if (
+    !candidate ||
+    candidates.length > 1 ||
+    !LONG_WORDS.test(candidate.value)
+  ) {
+    return candidates;
+  }
+  return candidate.value.split(' ').map((value) => ({ ...candidate, value }));
+}
+
 /** Corrects the rows whose spaces the rest of the list shows to be misleading. */
 export function regroupCandidates(
   candidates: Candidate[],
-  { pattern, count, countsByLine }: Reference,
+  reference: Reference | null,
 ): Candidate[] {
-  if (count < 3 || !pattern.includes(' ')) {
+  if (!reference) {
+    return splitLongWords(candidates);
+  }
+  const { pattern, count, countsByLine } = reference;
+  if (count < MIN_LIST_COUNT) {
     return candidates;
   }
   const result: Candidate[] = [];

@@ -1,15 +1,31 @@
 /** `ABCD-EFGH-` continues on the next line. */
-const WRAPPED_CODE_START = /(?:^|\s)(?:[A-Za-z\d]{2,8}-){2,16}$/;
-const WRAPPED_CODE_REST = /^[A-Za-z\d]{2,8}(?:-[A-Za-z\d]{2,8})*-?$/;
+const WRAPPED_CODE =
+  /((?:^|[ \t])(?:[A-Za-z\d]{2,8}-){2,16}) *\n[ \t]*(?=[A-Za-z\d]{2,8}(?:-[A-Za-z\d]{2,8})*-? *$)/gm;
 /** `code:4821` and `CODE_1=4821`, unlike `ab12:cd34`. */
 const ATTACHED_LABEL =
   /\b((?:codes?|keys?|[a-z]{2,20}_(?:code|key)s?)(?:_?\d\d?)?)[:=](?=[^\s:=])/gi;
 /** `4821-9034-used`, after an em dash has become a hyphen. */
-const ATTACHED_USED_WORD = /(\d|[^\s-]{5})-(?=used$)/gim;
+const ATTACHED_USED_WORD = /-used$/gim;
+/** An `x` typed before or after a code. At the end of the text it can be the start of a group. */
+const LEADING_CROSS = /^x (?=\S{3})/gim;
+const TRAILING_CROSS = /[ \t]x(?=\n)|(\d{8}|\d{4} \d{4})[ \t]x$/gim;
 /** Groups of up to four characters with exactly two spaces between them, and nothing else. */
 const DOUBLE_SPACED_GROUPS =
-  /(^|\t| {3}|[.:)*•-] )([A-Za-z\d]{3,4}(?: {2}[A-Za-z\d]{3,4}){1,15})(?=$|\t| {3})/gm;
+  /(^|\t| {3}|[.:)*•] ?|- )([A-Za-z\d]{3,4}(?: {2}[A-Za-z\d]{3,4}){1,15})(?=$|\t| {3})/gm;
 const SLASHED_CODES = /^[A-Za-z\d-]{6,}(?:\/[A-Za-z\d-]{6,})+$/gm;
+
+const LEADING_CHECK_MARK = /^[ \t]*[✓✔✅]/gm;
+const MARKED_LINE = /^[ \t]*[✓✔✅].*/gm;
+const TWO_DIGITS = /\d[A-Za-z -]{0,8}\d/;
+
+/** A check mark before every code is a bullet, since nobody saves a list that is used up. */
+function removeCheckMarkBullets(text: string): string {
+  const markCount = text.match(LEADING_CHECK_MARK)?.length ?? 0;
+  const unmarkedText = text.replace(MARKED_LINE, '');
+  return markCount > 2 && !TWO_DIGITS.test(unmarkedText)
+    ? text.replace(LEADING_CHECK_MARK, '')
+    : text;
+}
 
 function splitSlashedCodes(line: string): string {
   const parts = line.split('/');
@@ -20,9 +36,11 @@ function splitSlashedCodes(line: string): string {
 
 /** Adds the separators that `text` omits and removes those inside a code. Keeps the line count. */
 export function repairSeparators(text: string): string {
-  return text
+  return removeCheckMarkBullets(text)
     .replace(ATTACHED_LABEL, '$1: ')
-    .replace(ATTACHED_USED_WORD, '$1 ')
+    .replace(ATTACHED_USED_WORD, ' used')
+    .replace(LEADING_CROSS, '[x] ')
+    .replace(TRAILING_CROSS, '$1 (used)')
     .replace(SLASHED_CODES, splitSlashedCodes)
     .replace(
       DOUBLE_SPACED_GROUPS,
@@ -31,23 +49,7 @@ export function repairSeparators(text: string): string {
     );
 }
 
-/** Moves the rest of a code that wraps after a dash to its first line, and leaves an empty line. */
-export function joinWrappedCodes(lines: string[]): string[] {
-  const joinedLines = [...lines];
-  let startIndex = 0;
-  lines.forEach((line, index) => {
-    const start = joinedLines[startIndex] ?? '';
-    if (
-      index > 0 &&
-      start.endsWith('-') &&
-      WRAPPED_CODE_START.test(start) &&
-      WRAPPED_CODE_REST.test(line)
-    ) {
-      joinedLines[startIndex] = start + line;
-      joinedLines[index] = '';
-    } else {
-      startIndex = index;
-    }
-  });
-  return joinedLines;
+/** Joins the lines of a code that wraps after a dash. */
+export function joinWrappedCodes(text: string): string {
+  return text.replace(WRAPPED_CODE, '$1');
 }

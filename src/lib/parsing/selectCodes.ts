@@ -1,120 +1,18 @@
 import { MIN_CODE_LENGTH } from '../limits';
 import type { Candidate } from './candidates';
-import { hasDigit, isPronounceable, isSingleCase } from './classifyText';
+import { hasDigit, isSingleCase } from './classifyText';
+import { hasMetadataLabel, type Reference } from './reference';
 import {
-  hasMetadataHeading,
-  hasMetadataLabel,
-  type Reference,
-} from './reference';
+  hasListPattern,
+  isIrregularCode,
+  isIrregularWord,
+  isRegularCode,
+  MIN_UNIFORM_LIST_COUNT,
+} from './selectionRules';
 import { CODE_LABEL, isKnownWord } from './vocabulary';
 
-/** From this many codes of one pattern, a capitalised word next to them is a heading. */
-const MIN_UNIFORM_LIST_COUNT = 3;
-const USER_NAME = /^[a-z]{4,}[._-]?\d{1,4}$/;
-
-/** Returns the number of lines between `candidate` and the list, or 0 inside it. */
-function getListDistance({ lineIndex }: Candidate, list: Reference): number {
-  return Math.max(
-    list.firstLineIndex - lineIndex,
-    lineIndex - list.lastLineIndex,
-    0,
-  );
-}
-
-function isNumberedRow(candidate: Candidate, list: Reference): boolean {
-  return list.isNumbered && candidate.listNumber !== null;
-}
-
-function hasListPattern(candidate: Candidate, list: Reference): boolean {
-  const { value, pattern, kind } = candidate;
-  if (pattern !== list.pattern || kind === 'code') {
-    return pattern === list.pattern;
-  }
-  if (kind === 'word') {
-    return (
-      (list.hasLowercase || value === value.toUpperCase()) &&
-      (list.hasUppercase || value === value.toLowerCase())
-    );
-  }
-  // A random code can look like a name, and a notes app capitalises the first letter.
-  return (
-    list.hasLowercase &&
-    !isKnownWord(value) &&
-    (isNumberedRow(candidate, list) ||
-      value.includes('-') ||
-      hasDigit(value) ||
-      !isPronounceable(value) ||
-      (getListDistance(candidate, list) === 0 &&
-        candidate.position === 'row' &&
-        list.hasUppercase))
-  );
-}
-
-/** A code in a sentence outside the list is an example. */
-function isRegularCode(candidate: Candidate, list: Reference): boolean {
-  if (candidate.position !== 'sentence') {
-    return true;
-  }
-  const distance = getListDistance(candidate, list);
-  return (
-    distance === 0 ||
-    (distance === 1 &&
-      candidate.kind === 'code' &&
-      CODE_LABEL.test(candidate.label))
-  );
-}
-
-function isIrregularCode(candidate: Candidate, list: Reference): boolean {
-  const { position, value, lineIndex } = candidate;
-  const isList = list.count > 1;
-  if (position === 'row') {
-    const isUserName =
-      isList &&
-      lineIndex < list.firstLineIndex &&
-      candidate.heading !== '' &&
-      USER_NAME.test(value);
-    return !isUserName && !hasMetadataHeading(candidate);
-  }
-  if (position === 'sentence' || list.countsByLine.has(lineIndex)) {
-    return position === 'field' && isNumberedRow(candidate, list);
-  }
-  const distance = getListDistance(candidate, list);
-  return (
-    distance === 0 ||
-    isNumberedRow(candidate, list) ||
-    (distance === 1 && candidate.label === '') ||
-    (!isList && candidate.hasColon)
-  );
-}
-
-function isIrregularWord(
-  candidate: Candidate,
-  list: Reference,
-  isPlainList: boolean,
-): boolean {
-  const { position, value, lineIndex } = candidate;
-  if (isNumberedRow(candidate, list)) {
-    return candidate.label === '' ? position === 'row' : position === 'field';
-  }
-  if (position !== 'row') {
-    return false;
-  }
-  const distance = getListDistance(candidate, list);
-  if (value.includes(' ')) {
-    return (
-      distance === 0 && list.pattern.includes(' ') && !isPronounceable(value)
-    );
-  }
-  // One word beside one code on each line is a note or a column of names.
-  if (list.countsByLine.get(lineIndex) === 1 && list.countsByLine.size > 1) {
-    return false;
-  }
-  return (
-    isPlainList ||
-    distance === 0 ||
-    (distance === 1 && list.count > 1 && value.length < MIN_CODE_LENGTH)
-  );
-}
+/** Text that differs from the list and occurs this often is a column value or an icon name. */
+const MIN_REPETITION_COUNT = 3;
 
 function isTypedCaption({ value, position }: Candidate): boolean {
   return position === 'row' && (isSingleCase(value) || !isKnownWord(value));
@@ -133,9 +31,18 @@ function selectWords(
       position === 'row'
         ? kind !== 'caption' || listNumber !== null
         : kind !== 'caption' &&
-          hasColon &&
-          (CODE_LABEL.test(label) || hasDigit(value)),
+          (hasDigit(value)
+            ? hasColon || listNumber !== null
+            : hasColon && CODE_LABEL.test(label)),
   );
+}
+
+function countValues(candidates: Candidate[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const { value } of candidates) {
+    counts.set(value, (counts.get(value) ?? 0) + 1);
+  }
+  return counts;
 }
 
 /** Returns the `candidates` that are codes. `isPlainList` means that no line has prose. */
@@ -147,14 +54,20 @@ export function selectCodes(
   if (!list) {
     return selectWords(candidates, isPlainList);
   }
-  const wordRowCount = candidates.filter(
-    ({ kind, position, lineIndex }) =>
-      kind === 'word' &&
-      position === 'row' &&
-      !list.countsByLine.has(lineIndex),
-  ).length;
-  const isWordList = wordRowCount > list.count && wordRowCount > 2;
-  const isTypedList = isPlainList && list.count < MIN_UNIFORM_LIST_COUNT;
+  const rows = candidates.filter(
+    ({ kind, position }) => kind !== 'caption' && position === 'row',
+  );
+  const wordRows = rows.filter(
+    ({ kind, lineIndex }) =>
+      kind === 'word' && !list.countsByLine.has(lineIndex),
+  );
+  const isWordList = wordRows.length > Math.max(list.count, 2);
+  const isMixedList = rows.length > list.count * 2;
+  const isTypedList =
+    isPlainList &&
+    (list.count < MIN_UNIFORM_LIST_COUNT ||
+      wordRows.some(({ pattern }) => pattern !== list.pattern));
+  const valueCounts = countValues(candidates);
   return candidates.filter((candidate) => {
     if (hasMetadataLabel(candidate)) {
       return false;
@@ -162,13 +75,20 @@ export function selectCodes(
     if (hasListPattern(candidate, list)) {
       return isRegularCode(candidate, list);
     }
-    if (candidate.kind === 'code') {
+    const valueCount = valueCounts.get(candidate.value) ?? 0;
+    if (valueCount >= MIN_REPETITION_COUNT && list.count > 1 && !isWordList) {
+      return false;
+    }
+    if (
+      candidate.kind === 'code' &&
+      candidate.value.length >= MIN_CODE_LENGTH
+    ) {
       return isIrregularCode(candidate, list);
     }
-    if (candidate.kind === 'word') {
+    if (candidate.kind !== 'caption') {
       return (
         (isWordList && candidate.position === 'row') ||
-        isIrregularWord(candidate, list, isPlainList)
+        isIrregularWord(candidate, list, isPlainList || isMixedList)
       );
     }
     return isTypedList && isTypedCaption(candidate);

@@ -5,6 +5,7 @@ import { FUNCTION_WORDS, isKnownWord } from './vocabulary';
 
 const PHRASE = /^[A-Za-z][a-z]+(?: [a-z]{2,})+$/;
 const MIN_RECOVERY_PHRASE_WORD_COUNT = 12;
+const CODE_WORD = /\bcodes?$/;
 const LETTER = /[A-Za-z]/;
 
 /** Returns whether all `segments` are codes side by side, of which some may look like words. */
@@ -13,12 +14,11 @@ function isCodeSeries(segments: Segment[]): boolean {
   if (words.some(({ kind, value }) => kind !== 'word' || value.length <= 5)) {
     return false;
   }
-  const letterCodes = segments.filter(
-    ({ kind, value }) => kind === 'code' && LETTER.test(value),
+  const patterns = new Set(
+    segments
+      .filter(({ kind, value }) => kind === 'code' && LETTER.test(value))
+      .map(({ value }) => getCodePattern(value)),
   );
-  const examples =
-    words.length === segments.length ? words.slice(0, 1) : letterCodes;
-  const patterns = new Set(examples.map(({ value }) => getCodePattern(value)));
   return (
     words.every(({ value }) => patterns.has(getCodePattern(value))) ||
     segments.every(({ value }) => value.includes('-'))
@@ -35,8 +35,7 @@ function readPhrase(texts: string[]): Segment | null {
     return { value, kind: 'code' };
   }
   const isHeading =
-    !isSingleCase(value) ||
-    texts.filter(isKnownWord).length * 2 >= texts.length;
+    !isSingleCase(value) || texts.every(isKnownWord) || CODE_WORD.test(value);
   return isHeading ? null : { value, kind: 'word' };
 }
 

@@ -1,3 +1,4 @@
+import { classifyText } from './classifyText';
 import { getCodePattern } from './codePattern';
 import { CODE_LABEL, METADATA_LABEL, USED_WORDS } from './vocabulary';
 
@@ -10,6 +11,7 @@ interface Header {
 
 const DELIMITERS = ['\t', '|', ';', ','];
 const HEADER_CELL = /^[^\d.:!]{0,30}(?:\d|\.)?$/;
+const TITLE_WORDS = /[ _]|code|key/i;
 const NUMBER_HEADER =
   /^(?:#|n[or°º]?\.?|num|number|index|id|code (?:#|no\.?|number))$/i;
 const USED_HEADER = new RegExp(
@@ -18,14 +20,36 @@ const USED_HEADER = new RegExp(
 );
 const STATUS_HEADER = /^(?:status|state|notes?|comments?)$/i;
 const NEGATIVE_VALUE =
-  /^(?:|-|0|no?|false|null|never|unused|not used|nein|non|falsch|faux|falso|☐|\[ ?\])$/i;
-const ROW_NUMBER = /^\d\d?\.?$/;
+  /^(?:|-|0|no?|f|false|null|never|unused|not used|nein|non|falsch|faux|falso|☐|\[ ?\])$/i;
+const ROW_NUMBER = /^\d\d?(?:\.0*)?$/;
+const ALPHANUMERIC = /[A-Za-z\d]/;
+const SEPARATORS_AND_SYMBOLS = /[,;|\u2190-\u2bff]/g;
 const QUOTES = /^"|"$/g;
 /** The tokenizer reads what follows as the value of a label that announces no code. */
 const METADATA_PREFIX = 'id: ';
 
+/** Reads as prose, whatever the column titles look like. */
+const HEADER_PLACEHOLDER = 'Codes:';
+
+/** Splits `line` at each `delimiter` outside double quotes. */
 function splitRow(line: string, delimiter: string): string[] {
-  return line.split(delimiter).map((cell) => cell.trim().replace(QUOTES, ''));
+  const cells: string[] = [];
+  let isQuoted = false;
+  for (const part of line.split(delimiter)) {
+    cells.push(isQuoted ? `${cells.pop() ?? ''}${delimiter}${part}` : part);
+    if (part.includes('"') && part.split('"').length % 2 === 0) {
+      isQuoted = !isQuoted;
+    }
+  }
+  return cells.map((cell) => cell.trim().replace(QUOTES, ''));
+}
+
+function splitTableRow(line: string, header: Header): string[] | null {
+  if (!line.includes(header.delimiter)) {
+    return null;
+  }
+  const cells = splitRow(line, header.delimiter);
+  return cells.length === header.roles.length ? cells : null;
 }
 
 function getColumnRole(title: string): ColumnRole {
@@ -54,15 +78,20 @@ function readHeader(line: string): Header | null {
     return null;
   }
   const roles = titles.map(getColumnRole);
-  return roles.includes('code') ? { delimiter, roles } : null;
+  // `Codes, abcd-efgh, ijkl-mnop` is a row of codes without digits.
+  const hasCode = titles.some(
+    (title) => !TITLE_WORDS.test(title) && classifyText(title) === 'code',
+  );
+  return roles.includes('code') && !hasCode ? { delimiter, roles } : null;
 }
 
 /** Rewrites the `cells` of a row as a list entry: number, code, used marker, then the other columns. */
 function rewriteRow(cells: string[], roles: ColumnRole[]): string | null {
-  const codePattern = getCodePattern(cells[roles.indexOf('code')] ?? '');
-  if (codePattern === '') {
+  const code = cells[roles.indexOf('code')] ?? '';
+  if (!ALPHANUMERIC.test(code)) {
     return null;
   }
+  const codePattern = getCodePattern(code);
   const entry: string[] = [];
   const notes: string[] = [];
   const otherCells: string[] = [];
@@ -71,7 +100,8 @@ function rewriteRow(cells: string[], roles: ColumnRole[]): string | null {
     if (role === 'code') {
       entry.push(cell);
     } else if (role === 'listNumber' && ROW_NUMBER.test(cell)) {
-      entry.unshift(`${parseInt(cell, 10)}.`);
+      const position = roles.includes('code', index) ? entry.length : 0;
+      entry.splice(position, 0, `${parseInt(cell, 10)}.`);
     } else if (role === 'used' && getCodePattern(cell) !== codePattern) {
       notes.unshift(NEGATIVE_VALUE.test(cell) ? '' : '(used)');
     } else if (role === 'status') {
@@ -80,7 +110,9 @@ function rewriteRow(cells: string[], roles: ColumnRole[]): string | null {
       // The header may be a heading with a comma above two columns of codes.
       entry.push(cell);
     } else if (cell !== '') {
-      otherCells.push(METADATA_PREFIX + cell);
+      otherCells.push(
+        METADATA_PREFIX + cell.replace(SEPARATORS_AND_SYMBOLS, ' '),
+      );
     }
   });
   return [...entry, ...notes, ...otherCells].join('\t');
@@ -89,14 +121,17 @@ function rewriteRow(cells: string[], roles: ColumnRole[]): string | null {
 /** Rewrites the rows under a header that names a code column. Keeps the line count. */
 export function rewriteTableRows(lines: string[]): string[] {
   let header: Header | null = null;
-  return lines.map((line) => {
-    if (header && line.includes(header.delimiter)) {
-      const cells = splitRow(line, header.delimiter);
-      if (cells.length === header.roles.length) {
-        return rewriteRow(cells, header.roles) ?? line;
-      }
+  return lines.map((line, index) => {
+    const cells = header && splitTableRow(line, header);
+    if (header && cells) {
+      return rewriteRow(cells, header.roles) ?? line;
     }
-    header = readHeader(line) ?? header;
+    const nextHeader = readHeader(line);
+    const nextLines = lines.slice(index + 1, index + 3);
+    if (nextHeader && nextLines.some((row) => splitTableRow(row, nextHeader))) {
+      header = nextHeader;
+      return HEADER_PLACEHOLDER;
+    }
     return line;
   });
 }

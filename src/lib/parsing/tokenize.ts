@@ -12,7 +12,7 @@ export type TokenKind =
   | 'usedMarker'
   | 'strikethrough'
   | 'colon'
-  /** A bullet, a wide gap or a spaced dash, slash or bar. */
+  /** A bullet, a list letter, a wide gap or a spaced dash, slash or bar. */
   | 'separator'
   | 'punctuation';
 
@@ -23,7 +23,7 @@ export interface Token {
   start: number;
 }
 
-const BULLETS = '·•‣⁃・\\u2190-\\u27bf\\u2b00-\\u2bff\\ud800-\\udfff';
+const BULLETS = '·•‣⁃・\\u2190-\\u27bf\\u2b00-\\u2bff\\ud800-\\uf8ff';
 /** Scripts that are written without spaces, so that a code can touch a word. */
 const UNSPACED_LETTERS = '\\u0e00-\\u0e7f\\u3040-\\u9fff\\uac00-\\ud7af';
 const DELIMITERS = `\\s,;|"\`()[\\]{}<>~…${BULLETS}${UNSPACED_LETTERS}`;
@@ -39,12 +39,14 @@ const DATE = [
   `${YEAR}[-/.]${DAY}[-/.]${DAY}(?:T[\\d:.+Z-]{4,24})?`,
   `${DAY}[-/.]${DAY}[-/.]${YEAR}`,
   `${DAY}/${DAY}(?:/\\d\\d)?`,
+  `${DAY}\\.[01]?\\d\\.\\d\\d`,
   `${MONTH_NAME} ${DAY}(?:st|nd|rd|th)?,? ${YEAR}`,
   `${DAY}(?:st|nd|rd|th|\\.)?[ -](?:de )?${MONTH_NAME},?[ -](?:de )?${YEAR}`,
 ].join('|');
 const TIME = '[0-2]?\\d:[0-5]\\d(?::[\\d.]{2,9})?(?: ?[ap]m)?';
 const TIME_ZONE = '(?:GMT|UTC)(?:[+-][\\d:]{1,5})?';
-const PHONE_NUMBER = '\\+\\d{1,3}[ (-][\\d ()-]{5,16}\\d';
+const PHONE_NUMBER =
+  '\\+\\d{1,3}[ (-][\\d ()-]{5,16}\\d|\\(\\d{3}\\) \\d{3}-\\d{4}';
 const URL = '(?:[a-z]{2,10}://|www\\.)[^\\s"<>,;|]*';
 
 const USED_WORD = `(?:already |bereits |déjà )?(?:${USED_WORDS.join('|')})`;
@@ -61,27 +63,27 @@ const TOKEN_RULES: [TokenKind, string][] = [
     'listNumber',
     // The last two forms touch their code, as in `1.22868327`, unlike `12.34.56.78`.
     '[([]\\d{1,2}[)\\]][.:]?|#\\d{1,2}[.:)]?(?!\\S)|\\d{1,3}(?:\\.\\)|\\.-|[.:)])(?!\\S)' +
-      '|\\d{1,2}\\)|\\d{1,2}[.:](?=[^\\s.:]{3,80}[.:]?(?!\\S))',
+      '|\\d{1,2}\\)|\\d{1,2}[.:](?=[^\\s.:,;]{3,80}[.:]?(?![^\\s,;]))',
   ],
   ['checkbox', '\\[ ?[x✓✔] ?\\]|\\(x\\)|[☑☒]'],
   [
     'usedMarker',
     `[✓✔✅✗✘❌✖]|${USED_PROPERTY}(?:true|yes|1)${TOKEN_END}` +
       `|[([]${USED_WORD}(?:(?: on|:|,)? (?:${DATE}))?[)\\]]` +
-      `|${USED_WORD}${TOKEN_END}(?! (?:to|once|only|when|if)\\b)`,
+      `|${USED_WORD}${TOKEN_END}(?! (?:to|once|only|when|if)\\b|(?: on)?:? {0,4}(?:_|\\[ ?\\]|☐))`,
   ],
   ['strikethrough', '~~'],
   ['colon', ':|=>?(?= )'],
   [
     'separator',
-    `[ \\t]{2,}|\\t|\\[ ?\\]|\\( \\)|[,;|${BULLETS}]+|[-*+>#/\\\\_=&]{1,80}(?![^\\s|"])`,
+    `^(?:[a-z]|[ivx]{2,4})[.)](?= )|^o(?=\\t)|[ \\t]{2,}|\\t|\\[ ?\\]|\\( \\)|[,;|${BULLETS}]+|[-*+>#/\\\\_=&]{1,80}(?![^\\s|"])`,
   ],
   [
     'text',
     `[${UNSPACED_LETTERS}]+|[^${DELIMITERS}${INNER_PUNCTUATION}]` +
       `(?:[^${DELIMITERS}]*[^${DELIMITERS}${INNER_PUNCTUATION}])?`,
   ],
-  ['punctuation', '\\S'],
+  ['punctuation', '\\.+|\\S'],
 ];
 const TOKEN_KINDS = TOKEN_RULES.map(([kind]) => kind);
 const TOKEN = new RegExp(
@@ -100,6 +102,12 @@ export function tokenizeLine(line: string): Token[] {
     tokens.push({ kind, text, start: match.index });
   }
   return tokens;
+}
+
+export function isUsedMarker({ kind }: Token): boolean {
+  return (
+    kind === 'checkbox' || kind === 'usedMarker' || kind === 'strikethrough'
+  );
 }
 
 export function getTokenEnd(token: Token): number {

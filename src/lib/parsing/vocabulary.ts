@@ -21,6 +21,7 @@ export const INTERFACE_WORDS = createWordSet(`
   important key keys left mail new next note notes null ok okay old page
   password pin print recovery regenerate remaining reset save secret security
   settings show spare status step this true unused use valid warning yes
+  name title url username
   clave codice codici código códigos codigo codigos код коды
 `);
 
@@ -35,7 +36,7 @@ export const USED_WORDS = [
 
 /** Matches a label or column header that announces codes. */
 export const CODE_LABEL =
-  /code|c[oó]di[gc]|key|token|phrase|clave|clé|schlüssel|kod|код|コード|码|碼|코드/i;
+  /code|c[oó]di[gc]|(?:\b|_)key|token|phrase|clave|clé|schlüssel|kod|код|コード|码|碼|코드/i;
 
 /** Matches a label whose value looks like a code and is something else. */
 export const METADATA_LABEL =
