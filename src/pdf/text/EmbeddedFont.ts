@@ -1,5 +1,4 @@
-import { fromHex, toHex } from '@exodus/bytes/hex.js';
-import { utf16fromString } from '@exodus/bytes/utf16.js';
+import { fromHex } from '@exodus/bytes/hex.js';
 import fontkit from '@pdf-lib/fontkit';
 import type { Font } from '@pdf-lib/fontkit';
 import { PDFString } from 'pdf-lib';
@@ -11,10 +10,16 @@ import type { Glyph, PdfFont } from './PdfFont';
 
 const MAX_BFCHAR_BLOCK_SIZE = 100;
 
+function formatUtf16Hex(text: string): string {
+  return text
+    .split('')
+    .map((unit) => formatHexCode(unit.charCodeAt(0)))
+    .join('');
+}
+
 function createToUnicodeCmap(glyphs: Glyph[]): string {
   const mappings = glyphs.map(
-    ({ hexCode, character }) =>
-      `<${hexCode}> <${toHex(utf16fromString(character, 'uint8-be'))}>`,
+    ({ hexCode, character }) => `<${hexCode}> <${formatUtf16Hex(character)}>`,
   );
   return [
     '/CIDInit /ProcSet findresource begin 12 dict begin begincmap',
