@@ -18,7 +18,6 @@ import { regroupCandidates } from './parsing/regroup';
 import { joinWrappedCodes, repairSeparators } from './parsing/repairLines';
 import { selectCodes } from './parsing/selectCodes';
 import { listSkippedLines } from './parsing/skippedLines';
-
 import { rewriteTableRows } from './parsing/table';
 import type { Token } from './parsing/tokenize';
 import { tokenizeLines } from './parsing/tokenizeLines';

@@ -38,7 +38,7 @@ export function createSchema(
 /** Upgrades an older schema in one transaction. Throws if the database is corrupt. */
 export async function migrateSchema(
   database: Database,
-  migrations: string[][] = MIGRATIONS,
+  migrations = MIGRATIONS,
 ): Promise<SchemaStatus> {
   if (!(await hasSchema(database))) {
     return 'absent';

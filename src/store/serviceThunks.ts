@@ -1,6 +1,5 @@
 import type { ServiceSummary } from '../lib/service';
 import type { VaultExport } from '../lib/vaultExport';
-import type { Vault } from '../vault/createVault';
 import { VaultLockedError } from '../vault/errors';
 import type { AppThunk } from './createAppStore';
 import {
@@ -11,7 +10,7 @@ import {
 } from './servicesSlice';
 import { settingsChanged } from './settingsSlice';
 
-type ServiceUseCase = (vault: Vault) => Promise<ServiceSummary>;
+type ServiceUseCase = () => Promise<ServiceSummary>;
 
 export function loadServices(): AppThunk {
   return async (dispatch, _getState, vault) => {
@@ -29,8 +28,8 @@ export function loadServices(): AppThunk {
 export function changeService(
   runUseCase: ServiceUseCase,
 ): AppThunk<Promise<ServiceSummary>> {
-  return async (dispatch, _getState, vault) => {
-    const service = await runUseCase(vault);
+  return async (dispatch) => {
+    const service = await runUseCase();
     dispatch(serviceSaved(service));
     return service;
   };
