@@ -1,0 +1,85 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Footer } from '../../components/ui/Footer';
+import { SPACING } from '../../theme/tokens';
+import { createStylesHook } from '../../theme/useTheme';
+
+interface DetailFooterProps {
+  hasNextCode: boolean;
+  isLow: boolean;
+  isInert: boolean;
+  onUseNextCode: () => void;
+  onReplaceCodes: () => void;
+}
+
+/** The Low notice is here, because above the list it would move the rows under a finger. */
+export function DetailFooter({
+  hasNextCode,
+  isLow,
+  isInert,
+  onUseNextCode,
+  onReplaceCodes,
+}: DetailFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!hasNextCode) {
+    return (
+      <Footer style={styles.footer}>
+        <AppText variant="secondary" color="dangerText" isCentered>
+          {t('detail.emptyNotice')}
+        </AppText>
+        <Button
+          label={t('detail.replaceCodes')}
+          icon={RefreshCw}
+          isInert={isInert}
+          onPress={onReplaceCodes}
+        />
+      </Footer>
+    );
+  }
+  return (
+    <Footer style={styles.footer}>
+      {isLow && (
+        <View style={styles.notice}>
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            style={styles.noticeText}
+          >
+            {t('detail.lowNotice')}
+          </AppText>
+          <Button
+            label={t('detail.replaceCodes')}
+            variant="text"
+            isCompact
+            onPress={onReplaceCodes}
+          />
+        </View>
+      )}
+      <Button
+        label={t('detail.useNextCode')}
+        icon={KeyRound}
+        isInert={isInert}
+        onPress={onUseNextCode}
+      />
+    </Footer>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  footer: { borderTopWidth: 1, borderTopColor: colors.border },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginTop: -SPACING.sm,
+    marginBottom: -SPACING.xs,
+    marginRight: -SPACING.sm,
+  },
+  noticeText: { flexGrow: 1, flexShrink: 1 },
+}));
