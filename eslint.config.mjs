@@ -120,6 +120,11 @@ export default defineConfig(
     },
   },
   {
+    // A fake is synchronous behind an asynchronous interface, and a throw must reject.
+    files: ['dev/fakes/**'],
+    rules: { '@typescript-eslint/require-await': 'off' },
+  },
+  {
     files: ['test/**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.recommended],
   },

@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <title>Sparekey preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./preview/preview.css" />
+    <script type="module" src="./main.tsx"></script>
+  </head>
+  <body></body>
+</html>
