@@ -1,5 +1,5 @@
 import { MIN_CODE_LENGTH } from '../limits';
-import type { TextKind } from './classifyText';
+import { hasDigit, type TextKind } from './classifyText';
 import { getCodePattern } from './codePattern';
 import { parseListNumber } from './listNumbers';
 import { readEntries, type Entry } from './readEntries';
@@ -34,14 +34,16 @@ const SHORT_NUMBER = /^\d{1,5}$/;
 const SENTENCE_END = /[!?]+$/;
 const MAX_FIELD_WORD_COUNT = 4;
 const MAX_LABEL_WORD_COUNT = 3;
+const MIN_NAME_LIST_COUNT = 3;
 
 /** Returns whether a line of `entries` has words that are not entries of a list. */
-function hasProse(entries: Entry[]): boolean {
+function hasProse(entries: Entry[], tokens: Token[]): boolean {
+  const hasMetadata = tokens.some(({ kind }) => kind === 'metadata');
   const hasCode = entries.some(({ kind }) => kind === 'code');
   return entries.some(
     ({ kind, isWholeCell, isLabel }) =>
       kind === 'address' ||
-      (kind !== 'code' && (!isWholeCell || isLabel)) ||
+      (kind !== 'code' && (!isWholeCell || isLabel || hasMetadata)) ||
       (kind === 'caption' && hasCode),
   );
 }
@@ -128,6 +130,19 @@ function findEmbeddedCandidates(
   return candidates;
 }
 
+/** One `Office365` is a name, and a list of `Monkey44` and the like is codes. Changes `candidates` in place. */
+function promoteNumberedNames(candidates: Candidate[]): void {
+  const names = candidates.filter(
+    ({ kind, position, value }) =>
+      kind === 'caption' && position === 'row' && hasDigit(value),
+  );
+  if (new Set(names.map(({ value }) => value)).size >= MIN_NAME_LIST_COUNT) {
+    for (const name of names) {
+      name.kind = 'code';
+    }
+  }
+}
+
 /** Returns the candidates of all lines in reading order, and whether any line has prose. */
 export function findCandidates(tokenLines: Token[][]): {
   candidates: Candidate[];
@@ -152,7 +167,7 @@ export function findCandidates(tokenLines: Token[][]): {
       }
       danglingNumbers = [];
     }
-    if (hasProse(entries)) {
+    if (hasProse(entries, tokens)) {
       isPlainList = false;
       candidates.push(...findEmbeddedCandidates(entries, lineIndex));
     } else {
@@ -166,5 +181,6 @@ export function findCandidates(tokenLines: Token[][]): {
       danglingNumbers.push(parseListNumber(lastToken));
     }
   });
+  promoteNumberedNames(candidates);
   return { candidates, isPlainList };
 }

@@ -1,4 +1,3 @@
-import { MIN_CODE_LENGTH } from '../limits';
 import { isKnownWord } from './vocabulary';
 
 export type TextKind =
@@ -45,7 +44,7 @@ export function isSingleCase(text: string): boolean {
 }
 
 function classifyLetters(text: string): TextKind {
-  if (!isSingleCase(text) && text.length >= MIN_CODE_LENGTH) {
+  if (!isSingleCase(text)) {
     const isName =
       isCapitalized(text) ||
       (NAME_CASE.test(text) && isPronounceable(text)) ||

@@ -4,7 +4,7 @@ export function getCodePattern(value: string): string {
 }
 
 /** Returns the pattern that at least two and more than half of `patterns` share. */
-export function findDominantPattern(patterns: string[]): string | null {
+function findDominantPattern(patterns: string[]): string | null {
   const counts = new Map<string, number>();
   for (const pattern of patterns) {
     const count = (counts.get(pattern) ?? 0) + 1;
@@ -16,9 +16,11 @@ export function findDominantPattern(patterns: string[]): string | null {
   return null;
 }
 
-/** Returns the indexes of the `values` that differ from the dominant pattern, if there is one. */
+/** Returns the indexes of the `values` whose group lengths differ from the dominant pattern, if there is one. */
 export function findIrregularIndexes(values: string[]): Set<number> {
-  const patterns = values.map(getCodePattern);
+  const patterns = values.map((value) =>
+    getCodePattern(value).replace(/[ -]+/g, ' '),
+  );
   const dominantPattern = findDominantPattern(patterns);
   if (dominantPattern === null) {
     return new Set();

@@ -6,7 +6,7 @@ import {
   isSingleCase,
   type TextKind,
 } from './classifyText';
-import { isKnownWord } from './vocabulary';
+import { CODE_LABEL, isKnownWord } from './vocabulary';
 
 export interface Segment {
   value: string;
@@ -14,7 +14,8 @@ export interface Segment {
 }
 
 /** A single space joins groups of up to five characters and separates longer ones. */
-const GROUP = /^[A-Za-z\d]{1,5}$/;
+export const MAX_GROUP_LENGTH = 5;
+const GROUP = new RegExp(`^[A-Za-z\\d]{1,${MAX_GROUP_LENGTH}}$`);
 const HEX_LETTERS = /^[a-f]+$/i;
 const INNER_CAPITAL = /[a-z][A-Z]/;
 const NUMBER = /^\d+$/;
@@ -49,7 +50,13 @@ function createGroupTest(
   const isMixedCase = !isSingleCase(codeText);
   const isUppercase = !isNumeric && codeText === codeText.toUpperCase();
   return (value) => {
-    if (isKnownWord(value)) {
+    // A random group such as `DAS` can be a known word.
+    const fitsGroups =
+      isWholeCell && !isNumeric && groupLengths.has(value.length);
+    if (
+      isKnownWord(value) &&
+      (!fitsGroups || isCapitalized(value) || CODE_LABEL.test(value))
+    ) {
       return false;
     }
     if (!isWholeCell && !groupLengths.has(value.length)) {
@@ -136,7 +143,7 @@ function joinLetterGroups(groups: Segment[]): Segment | null {
   }
   const isSentence =
     randomLetterCount === 0 &&
-    groups.some((group) => group.value.length > 1 && isKnownWord(group.value));
+    groups.filter((group) => isKnownWord(group.value)).length > 1;
   return isSingleCase(value) && !isSentence ? { value, kind: 'word' } : null;
 }
 

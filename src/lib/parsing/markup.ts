@@ -1,10 +1,11 @@
 const HTML_EVIDENCE = /<\/[a-z]|<br|<li>/i;
 const HTML_REPLACEMENTS: [RegExp, string][] = [
   [/<\/?(?:s|del|strike)>/gi, '~~'],
-  // Inline elements hold either the groups of one code or whole codes, like a space.
-  [/(?:<\/?(?:span|b|i|em|strong)(?: [^<>\n]*)?> ?)+/gi, ' '],
-  [/<[/?!]?[a-z][\w:-]*(?: [^<>\n]*)?\/?>/gi, '\t'],
   [/&(?:nbsp|#160|#xa0);/gi, ' '],
+  // Inline elements hold either the groups of one code or whole codes, like a space.
+  [/ ?(?:<\/?(?:span|b|i|em|strong)(?: [^<>\n]*)?> ?)+/gi, ' '],
+  [/<[/?!]?[a-z][\w:-]*(?: [^<>\n]*)?\/?>/gi, '\t'],
+  [/\t | \t/g, '\t'],
   [/&(?:ndash|#8209|#8211|#45);/g, '-'],
   [/&(?:quot|#34|#39);/g, '"'],
   [/&amp;/g, '&'],

@@ -68,7 +68,12 @@ export function readEntries(tokens: Token[]): Entry[] {
       const entry = { value, kind, listNumber, isUsed, isWholeCell, isLabel };
       entries.push(entry);
       if (kind === 'code' || (kind === 'word' && isWholeCell && !isLabel)) {
-        lastCode = kind === 'code' || !lastCode ? entry : lastCode;
+        // A word after a code is a note, unless its length suggests another code.
+        const isNote =
+          kind === 'word' &&
+          lastCode !== undefined &&
+          lastCode.value.length !== value.length;
+        lastCode = isNote ? lastCode : entry;
         listNumber = null;
         isNextUsed = false;
       }

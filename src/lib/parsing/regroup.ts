@@ -1,5 +1,6 @@
 import type { Candidate } from './candidates';
 import { getCodePattern } from './codePattern';
+import { MAX_GROUP_LENGTH } from './joinGroups';
 import type { Reference } from './reference';
 
 const MIN_LIST_COUNT = 2;
@@ -45,7 +46,7 @@ export function regroupCandidates(
   if (!reference) {
     return splitLongWords(candidates);
   }
-  const { pattern, count, countsByLine } = reference;
+  const { pattern, count, codeLength, countsByLine } = reference;
   if (count < MIN_LIST_COUNT) {
     return candidates;
   }
@@ -54,6 +55,7 @@ export function regroupCandidates(
     const previous = result[result.length - 1];
     if (
       previous?.lineIndex === candidate.lineIndex &&
+      candidate.position === 'row' &&
       candidate.listNumber === null &&
       !countsByLine.has(candidate.lineIndex) &&
       `${pattern} `.startsWith(`${previous.pattern} ${candidate.pattern} `)
@@ -65,7 +67,10 @@ export function regroupCandidates(
         kind: 'code',
         isUsed: previous.isUsed || candidate.isUsed,
       };
-    } else if (candidate.pattern.startsWith(`${pattern} `)) {
+    } else if (
+      codeLength > MAX_GROUP_LENGTH &&
+      candidate.pattern.startsWith(`${pattern} `)
+    ) {
       result.push(...splitRepeats(candidate, pattern));
     } else {
       result.push(candidate);

@@ -1,6 +1,6 @@
 import { MIN_CODE_LENGTH } from '../limits';
 import type { Candidate } from './candidates';
-import { hasDigit, isSingleCase } from './classifyText';
+import { hasDigit, isCapitalized, isSingleCase } from './classifyText';
 import { hasMetadataLabel, type Reference } from './reference';
 import {
   hasListPattern,
@@ -13,6 +13,15 @@ import { CODE_LABEL, isKnownWord } from './vocabulary';
 
 /** Text that differs from the list and occurs this often is a column value or an icon name. */
 const MIN_REPETITION_COUNT = 3;
+
+/** `Abc`: a too-short entry whose first letter the keyboard has capitalised. */
+function isShortName({ value }: Candidate): boolean {
+  return (
+    value.length < MIN_CODE_LENGTH &&
+    isCapitalized(value) &&
+    !isKnownWord(value)
+  );
+}
 
 function isTypedCaption({ value, position }: Candidate): boolean {
   return position === 'row' && (isSingleCase(value) || !isKnownWord(value));
@@ -85,7 +94,7 @@ export function selectCodes(
     ) {
       return isIrregularCode(candidate, list);
     }
-    if (candidate.kind !== 'caption') {
+    if (candidate.kind !== 'caption' || isShortName(candidate)) {
       return (
         (isWordList && candidate.position === 'row') ||
         isIrregularWord(candidate, list, isPlainList || isMixedList)

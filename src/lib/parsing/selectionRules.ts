@@ -11,7 +11,6 @@ import { CODE_LABEL, isKnownWord } from './vocabulary';
 
 /** From this many codes of one pattern, a capitalised word next to them is a heading. */
 export const MIN_UNIFORM_LIST_COUNT = 3;
-const USER_NAME = /^[a-z]{4,}[._-]?\d{1,4}$/;
 
 function isNumberedRow(candidate: Candidate, list: Reference): boolean {
   return list.isNumbered && candidate.listNumber !== null;
@@ -28,6 +27,7 @@ export function hasListPattern(candidate: Candidate, list: Reference): boolean {
   // A random code can look like a name, and a notes app capitalises the first letter.
   return (
     list.hasLowercase &&
+    fitsAlphabet(value.toLowerCase(), list) &&
     !isKnownWord(value) &&
     (isNumberedRow(candidate, list) ||
       (list.hasUppercase && !isCapitalized(value)) ||
@@ -62,13 +62,7 @@ export function isIrregularCode(
   const { position, value, lineIndex } = candidate;
   const isList = list.count > 1;
   if (position === 'row') {
-    const isUserName =
-      isList &&
-      lineIndex < list.firstLineIndex &&
-      candidate.heading !== '' &&
-      USER_NAME.test(value) &&
-      isPronounceable(value);
-    return !isUserName && !hasMetadataHeading(candidate);
+    return !hasMetadataHeading(candidate);
   }
   if (position === 'sentence' || list.countsByLine.has(lineIndex)) {
     return position === 'field' && isNumberedRow(candidate, list);
@@ -92,7 +86,7 @@ export function isIrregularWord(
   isPlainList: boolean,
 ): boolean {
   const { position, value, lineIndex } = candidate;
-  if (isNumberedRow(candidate, list)) {
+  if (isNumberedRow(candidate, list) && !value.includes(' ')) {
     return candidate.label === '' ? position === 'row' : position === 'field';
   }
   if (position !== 'row') {

@@ -1,6 +1,7 @@
+import { MIN_CODE_LENGTH } from '../limits';
 import { classifyText, isSingleCase } from './classifyText';
 import { getCodePattern } from './codePattern';
-import { joinGroups, type Segment } from './joinGroups';
+import { joinGroups, MAX_GROUP_LENGTH, type Segment } from './joinGroups';
 import { FUNCTION_WORDS, isKnownWord } from './vocabulary';
 
 const PHRASE = /^[A-Za-z][a-z]+(?: [a-z]{2,})+$/;
@@ -11,7 +12,21 @@ const LETTER = /[A-Za-z]/;
 /** Returns whether all `segments` are codes side by side, of which some may look like words. */
 function isCodeSeries(segments: Segment[]): boolean {
   const words = segments.filter((segment) => segment.kind !== 'code');
-  if (words.some(({ kind, value }) => kind !== 'word' || value.length <= 5)) {
+  const isShortEntry =
+    segments.length > 2 &&
+    words.length === 1 &&
+    words[0] !== segments[0] &&
+    words.every(
+      ({ kind, value }) => kind === 'word' && value.length < MIN_CODE_LENGTH,
+    );
+  if (isShortEntry) {
+    return true;
+  }
+  if (
+    words.some(
+      ({ kind, value }) => kind !== 'word' || value.length <= MAX_GROUP_LENGTH,
+    )
+  ) {
     return false;
   }
   const patterns = new Set(

@@ -1,4 +1,4 @@
-import { classifyText } from './classifyText';
+import { classifyText, hasDigit } from './classifyText';
 import { getCodePattern } from './codePattern';
 import { CODE_LABEL, METADATA_LABEL, USED_WORDS } from './vocabulary';
 
@@ -25,9 +25,6 @@ const ROW_NUMBER = /^\d\d?(?:\.0*)?$/;
 const ALPHANUMERIC = /[A-Za-z\d]/;
 const SEPARATORS_AND_SYMBOLS = /[,;|\u2190-\u2bff]/g;
 const QUOTES = /^"|"$/g;
-/** The tokenizer reads what follows as the value of a label that announces no code. */
-const METADATA_PREFIX = 'id: ';
-
 /** Reads as prose, whatever the column titles look like. */
 const HEADER_PLACEHOLDER = 'Codes:';
 
@@ -85,6 +82,11 @@ function readHeader(line: string): Header | null {
   return roles.includes('code') && !hasCode ? { delimiter, roles } : null;
 }
 
+/** Labels `cell` as metadata, so that it is never a code and is listed as skipped if it looks like one. */
+function formatOtherCell(cell: string): string {
+  return `id: ${cell.replace(SEPARATORS_AND_SYMBOLS, ' ')}`;
+}
+
 /** Rewrites the `cells` of a row as a list entry: number, code, used marker, then the other columns. */
 function rewriteRow(cells: string[], roles: ColumnRole[]): string | null {
   const code = cells[roles.indexOf('code')] ?? '';
@@ -104,15 +106,16 @@ function rewriteRow(cells: string[], roles: ColumnRole[]): string | null {
       entry.splice(position, 0, `${parseInt(cell, 10)}.`);
     } else if (role === 'used' && getCodePattern(cell) !== codePattern) {
       notes.unshift(NEGATIVE_VALUE.test(cell) ? '' : '(used)');
+      if (hasDigit(cell) && cell.length > 1) {
+        otherCells.push(formatOtherCell(cell));
+      }
     } else if (role === 'status') {
       notes.push(cell);
     } else if (role === 'other' && getCodePattern(cell) === codePattern) {
       // The header may be a heading with a comma above two columns of codes.
       entry.push(cell);
     } else if (cell !== '') {
-      otherCells.push(
-        METADATA_PREFIX + cell.replace(SEPARATORS_AND_SYMBOLS, ' '),
-      );
+      otherCells.push(formatOtherCell(cell));
     }
   });
   return [...entry, ...notes, ...otherCells].join('\t');

@@ -50,14 +50,14 @@ const PHONE_NUMBER =
 const URL = '(?:[a-z]{2,10}://|www\\.)[^\\s"<>,;|]*';
 
 const USED_WORD = `(?:already |bereits |déjà )?(?:${USED_WORDS.join('|')})`;
-const USED_PROPERTY = '"?(?:is_?)?used"? ?[:=] ?"?';
+const USED_PROPERTY = `"?(?:is_?)?${USED_WORD}"? ?[:=] ?"?`;
 
 /** Alternatives in order of precedence. Each is bounded or consumes what it scans, so a line takes linear time. */
 const TOKEN_RULES: [TokenKind, string][] = [
   [
     'metadata',
     `(?:${DATE}|${TIME}|${TIME_ZONE}|${PHONE_NUMBER})${TOKEN_END}|${URL}|^\`\`\`[a-z]*$` +
-      `|${USED_PROPERTY}(?:false|no|null|0)${TOKEN_END}`,
+      `|${USED_PROPERTY}(?:false|no|non|nein|null|0)${TOKEN_END}`,
   ],
   [
     'listNumber',

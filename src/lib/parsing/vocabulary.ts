@@ -21,7 +21,7 @@ export const INTERFACE_WORDS = createWordSet(`
   important key keys left mail new next note notes null ok okay old page
   password pin print recovery regenerate remaining reset save secret security
   settings show spare status step this true unused use valid warning yes
-  name title url username
+  begin end name title url username
   clave codice codici código códigos codigo codigos код коды
 `);
 
@@ -40,7 +40,7 @@ export const CODE_LABEL =
 
 /** Matches a label whose value looks like a code and is something else. */
 export const METADATA_LABEL =
-  /(?:(?:^|[ _])(?:id|identifier|phone|tel|example|e\.g|username|secret|serial|version|timestamp)|(?:account|customer|phone|order|serial) (?:number|no)|setup key|^(?:account|user|login|password|created|generated|date))$/i;
+  /(?:(?:^|[ _])(?:id|identifier|example|e\.g|username|secret|serial|version|timestamp)|(?:account|customer|phone|order|serial) (?:number|no)|setup key|^(?:phone|tel|account|user|login|password|created|generated|date))$/i;
 
 export function isKnownWord(text: string): boolean {
   const word = text.toLowerCase();
