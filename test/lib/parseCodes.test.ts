@@ -118,6 +118,7 @@ describe('entries that are kept', () => {
       ['47 1357 2468', '12 9753 8642'],
     ],
     ['keeps a group that is a word', 'K3M P2X THE', ['K3M P2X THE']],
+    ['keeps a group that is a time zone', 'K3M P2X GMT', ['K3M P2X GMT']],
     [
       'keeps the last group before a full stop',
       '13 57 24 68.',

@@ -43,8 +43,8 @@ const DATE = [
   `${MONTH_NAME} ${DAY}(?:st|nd|rd|th)?,? ${YEAR}`,
   `${DAY}(?:st|nd|rd|th|\\.)?[ -](?:de )?${MONTH_NAME},?[ -](?:de )?${YEAR}`,
 ].join('|');
-const TIME = '[0-2]?\\d:[0-5]\\d(?::[\\d.]{2,9})?(?: ?[ap]m)?';
-const TIME_ZONE = '(?:GMT|UTC)(?:[+-][\\d:]{1,5})?';
+const TIME = '[0-2]?\\d:[0-5]\\d(?::[\\d.]{2,9})?(?: ?[ap]m)?(?: GMT| UTC)?';
+const TIME_ZONE = '(?:GMT|UTC)[+-][\\d:]{1,5}';
 const PHONE_NUMBER =
   '\\+\\d{1,3}[ (-][\\d ()-]{5,16}\\d|\\(\\d{3}\\) \\d{3}-\\d{4}';
 const URL = '(?:[a-z]{2,10}://|www\\.)[^\\s"<>,;|]*';
