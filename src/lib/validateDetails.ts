@@ -1,5 +1,6 @@
 import {
   MAX_ACCOUNT_LABEL_LENGTH,
+  MAX_LOW_THRESHOLD,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
 } from './limits';
@@ -54,6 +55,18 @@ export function validateDetails(details: ServiceDetails): DetailsProblems {
   };
 }
 
+function isThresholdValid(lowThreshold: number | null): boolean {
+  return (
+    lowThreshold === null ||
+    (Number.isInteger(lowThreshold) &&
+      lowThreshold >= 0 &&
+      lowThreshold <= MAX_LOW_THRESHOLD)
+  );
+}
+
 export function areDetailsValid(details: ServiceDetails): boolean {
-  return !Object.values(validateDetails(details)).some(Boolean);
+  return (
+    isThresholdValid(details.lowThreshold) &&
+    !Object.values(validateDetails(details)).some(Boolean)
+  );
 }

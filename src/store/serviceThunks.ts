@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { ServiceSummary } from '../lib/service';
 import type { VaultExport } from '../lib/vaultExport';
 import { VaultLockedError } from '../vault/errors';
@@ -12,10 +13,21 @@ import { settingsChanged } from './settingsSlice';
 
 type ServiceUseCase = () => Promise<ServiceSummary>;
 
+/** A lock can fall between a use case's result and the thunk that awaits it. */
+function dispatchWhileUnlocked(action: UnknownAction): AppThunk<void> {
+  return (dispatch, _getState, vault) => {
+    if (!vault.isUnlocked()) {
+      throw new VaultLockedError();
+    }
+    dispatch(action);
+  };
+}
+
 export function loadServices(): AppThunk {
   return async (dispatch, _getState, vault) => {
     try {
-      dispatch(servicesLoaded(await vault.loadServices()));
+      const services = await vault.loadServices();
+      dispatch(dispatchWhileUnlocked(servicesLoaded(services)));
     } catch (error) {
       if (!(error instanceof VaultLockedError)) {
         dispatch(servicesLoadFailed());
@@ -30,7 +42,7 @@ export function changeService(
 ): AppThunk<Promise<ServiceSummary>> {
   return async (dispatch) => {
     const service = await runUseCase();
-    dispatch(serviceSaved(service));
+    dispatch(dispatchWhileUnlocked(serviceSaved(service)));
     return service;
   };
 }
@@ -50,7 +62,7 @@ export function saveNewCodes(
 export function markNextCodeUsed(serviceId: string): AppThunk<Promise<string>> {
   return async (dispatch, _getState, vault) => {
     const { service, codeId } = await vault.markNextCodeUsed(serviceId);
-    dispatch(serviceSaved(service));
+    dispatch(dispatchWhileUnlocked(serviceSaved(service)));
     return codeId;
   };
 }

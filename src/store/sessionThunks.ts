@@ -31,6 +31,10 @@ function enterVault(
   offer: BiometricOffer | null,
 ): AppThunk<void> {
   return (dispatch, getState, vault) => {
+    // A lock can fall between the unlock and the thunk that awaits it.
+    if (!vault.isUnlocked()) {
+      return;
+    }
     // A form without a draft was saved while the app was locking.
     if (!vault.readDraft()) {
       const { routes } = getState().session;
@@ -40,6 +44,8 @@ function enterVault(
     }
     dispatch(settingsChanged(settings));
     dispatch(unlocked(offer));
+    // The process can have been suspended since the unlock.
+    dispatch(lockIfIdle());
     void dispatch(loadServices());
   };
 }
@@ -63,14 +69,13 @@ export function setUpVault(pin: string, firstRoute?: RouteName): AppThunk {
 
 export function unlockWithPin(pin: string): AppThunk<Promise<PinUnlockResult>> {
   return async (dispatch, _getState, vault) => {
-    const type = await vault.getBiometricType();
     const result = await vault.unlockWithPin(pin);
     if (result.status !== 'success') {
       return result;
     }
     const isInvalidated = result.settings.biometricState === 'invalidated';
-    const offer: BiometricOffer | null =
-      isInvalidated && type ? { reason: 'renewal', type } : null;
+    const type = isInvalidated ? await vault.getBiometricType() : null;
+    const offer: BiometricOffer | null = type && { reason: 'renewal', type };
     dispatch(enterVault(result.settings, offer));
     if (isInvalidated && !offer) {
       await runBestEffort(() => dispatch(disableBiometrics()));

@@ -5,7 +5,12 @@ import {
   getBiometricType,
 } from './access/biometricSlot';
 import { launchVault } from './access/launch';
-import { getIdleMs, lockVault, recordInteraction } from './access/lock';
+import {
+  getIdleMs,
+  isUnlocked,
+  lockVault,
+  recordInteraction,
+} from './access/lock';
 import { changePin, verifyPin } from './access/pin';
 import { setUpVault } from './access/setUpVault';
 import {
@@ -53,6 +58,7 @@ const USE_CASES = {
   getLockStatus,
   unlockWithPin,
   unlockWithBiometrics,
+  isUnlocked,
   lockVault,
   recordInteraction,
   getIdleMs,

@@ -28,7 +28,10 @@ export function discardDraft(context: VaultContext): void {
   context.hasPastedCodes = false;
 }
 
-/** Runs right after the form's commit, so a lock cannot bring a saved form back. */
+/**
+ * Discards the draft and clears its pasted codes from the clipboard. It runs
+ * right after the commit, so a lock cannot bring a saved form back.
+ */
 export function finishDraft(context: VaultContext): void {
   if (context.hasPastedCodes) {
     void runBestEffort(() => context.platform.clipboard.clearPastedText());

@@ -1,4 +1,6 @@
+import { MAX_LOW_THRESHOLD } from '../lib/limits';
 import { runBestEffort } from '../lib/runBestEffort';
+import { LOW_THRESHOLD_OPTIONS } from '../lib/settings';
 import type { Preferences, Settings } from '../lib/settings';
 import { buildResetLowAlerts } from '../storage/serviceRepository';
 import {
@@ -9,6 +11,7 @@ import {
 import type { SettingsRecord } from '../storage/settingsRepository';
 import { runUnlocked } from './context';
 import type { VaultContext } from './context';
+import { InvalidInputError } from './errors';
 
 /** Leaves out the key material, which must not reach the store. */
 export function toSettings(record: SettingsRecord): Settings {
@@ -27,13 +30,19 @@ export function updatePreferences(
   context: VaultContext,
   changes: Partial<Preferences>,
 ): Promise<void> {
-  const statements = [buildUpdateSettings(changes)];
-  if (changes.lowThreshold !== undefined) {
-    statements.push(buildResetLowAlerts(changes.lowThreshold));
-  }
-  return runUnlocked(context, () =>
-    context.platform.database.executeBatch(statements),
-  );
+  return runUnlocked(context, () => {
+    const statements = [buildUpdateSettings(changes)];
+    const { lowThreshold } = changes;
+    if (lowThreshold !== undefined) {
+      if (!LOW_THRESHOLD_OPTIONS.includes(lowThreshold)) {
+        throw new InvalidInputError(
+          `lowThreshold must be 1 to ${MAX_LOW_THRESHOLD}, received ${lowThreshold}`,
+        );
+      }
+      statements.push(buildResetLowAlerts(lowThreshold));
+    }
+    return context.platform.database.executeBatch(statements);
+  });
 }
 
 export function dismissExportReminder(context: VaultContext): Promise<void> {

@@ -5,7 +5,7 @@ import type {
   BiometricType,
 } from '../../platform/Biometrics';
 import { writeSettings } from '../../storage/settingsRepository';
-import { runInSession, runUnlocked } from '../context';
+import { runExclusive, runInSession, runUnlocked } from '../context';
 import type { VaultContext } from '../context';
 
 export function getBiometricType({
@@ -31,9 +31,11 @@ export function enableBiometrics(
       return status ?? 'failed';
     }
     try {
-      await runUnlocked(context, () =>
-        writeSettings(database, { biometricState: 'enabled' }),
-      );
+      // runUnlocked would also throw for a lock after the commit, when the slot must stay.
+      await runExclusive(context, () => {
+        session.assertOpen();
+        return writeSettings(database, { biometricState: 'enabled' });
+      });
     } catch (error) {
       await runBestEffort(() => biometrics.deleteKey());
       throw error;

@@ -10,6 +10,10 @@ export function getIdleMs(context: VaultContext): number {
   return context.platform.clock.getMonotonicMs() - context.lastInteractionMs;
 }
 
+export function isUnlocked(context: VaultContext): boolean {
+  return context.session !== null;
+}
+
 export function lockVault(context: VaultContext): void {
   context.session?.close();
   context.session = null;

@@ -22,6 +22,13 @@ export interface LockStatus {
   biometricType: BiometricType | null;
 }
 
+interface UnlockStart {
+  /** `context.lockCount` when the unlock was requested. */
+  lockCount: number;
+  /** Monotonic time at which the PIN was submitted or the prompt closed. */
+  authenticatedMs: number;
+}
+
 type UnlockOutcome =
   { status: 'success'; settings: Settings } | { status: 'cancelled' };
 
@@ -48,17 +55,30 @@ export function getLockStatus(context: VaultContext): Promise<LockStatus> {
   });
 }
 
+/**
+ * A lock cancels the unlock. So does the auto-lock delay, because the process
+ * can be suspended after the user authenticated and resumed by someone else.
+ */
 function finishUnlock(
   context: VaultContext,
   dataKey: Uint8Array,
   record: SettingsRecord,
-  isCancelled: boolean,
+  { lockCount, authenticatedMs }: UnlockStart,
 ): UnlockOutcome {
-  if (isCancelled) {
+  const elapsedMs = context.platform.clock.getMonotonicMs() - authenticatedMs;
+  if (
+    context.lockCount !== lockCount ||
+    elapsedMs > record.autoLockSeconds * 1000
+  ) {
     dataKey.fill(0);
     return { status: 'cancelled' };
   }
-  openSession(context, dataKey);
+  if (context.session) {
+    // Replacing the session of an earlier unlock would abort its calls in flight.
+    dataKey.fill(0);
+  } else {
+    openSession(context, dataKey);
+  }
   return { status: 'success', settings: toSettings(record) };
 }
 
@@ -67,19 +87,14 @@ export function unlockWithPin(
   pin: string,
 ): Promise<PinUnlockResult> {
   const { platform, lockCount } = context;
-  const startMs = platform.clock.getMonotonicMs();
+  const start = { lockCount, authenticatedMs: platform.clock.getMonotonicMs() };
   return runExclusive(context, async () => {
     const record = await readSettings(platform.database);
     const result = await checkPin(platform, record, pin);
     if (result.status !== 'success') {
       return result;
     }
-    // The process can be suspended during the check and resumed by someone else.
-    const elapsedMs = platform.clock.getMonotonicMs() - startMs;
-    const isCancelled =
-      context.lockCount !== lockCount ||
-      elapsedMs > record.autoLockSeconds * 1000;
-    return finishUnlock(context, result.dataKey, record, isCancelled);
+    return finishUnlock(context, result.dataKey, record, start);
   });
 }
 
@@ -96,6 +111,7 @@ export async function unlockWithBiometrics(
     return { status: result.status };
   }
 
+  const start = { lockCount, authenticatedMs: platform.clock.getMonotonicMs() };
   return runExclusive(context, async () => {
     const record = await readSettings(platform.database);
     if (record.biometricState === 'disabled') {
@@ -111,7 +127,6 @@ export async function unlockWithBiometrics(
       return { status: 'invalidated' };
     }
     await resetAttempts(platform);
-    const isCancelled = context.lockCount !== lockCount;
-    return finishUnlock(context, result.key, record, isCancelled);
+    return finishUnlock(context, result.key, record, start);
   });
 }

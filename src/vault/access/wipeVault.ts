@@ -1,6 +1,7 @@
 import { runBestEffort } from '../../lib/runBestEffort';
 import { runExclusive } from '../context';
 import type { VaultContext } from '../context';
+import { finishDraft } from '../draft';
 import { lockVault } from './lock';
 
 /**
@@ -18,7 +19,7 @@ export function wipeVault(context: VaultContext): Promise<void> {
       throw error;
     }
     lockVault(context);
-    context.encryptedDraft = null;
+    finishDraft(context);
     await runBestEffort(() => keyStore.deleteDeviceSecret());
     await runBestEffort(() => biometrics.deleteKey());
     await runBestEffort(() => pdfExporter.removeTemporaryFiles());

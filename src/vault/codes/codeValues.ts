@@ -33,6 +33,8 @@ export function copyCode(context: VaultContext, codeId: string): Promise<void> {
   return runUnlocked(context, async (session) => {
     const { clipboardClearSeconds } = await readSettings(database);
     const value = await readCodeValue(context, session, codeId);
+    // A lock has already cleared the clipboard, so a later write would remain.
+    session.assertOpen();
     await clipboard.copySensitiveText(value, clipboardClearSeconds * 1000);
   });
 }

@@ -22,7 +22,9 @@ export function encryptDetails(
   details: ServiceDetails,
 ): Pick<ServiceRecord, keyof ServiceDetails> {
   if (!areDetailsValid(details)) {
-    throw new InvalidInputError('details has a missing or overlong field');
+    throw new InvalidInputError(
+      'details has a missing or overlong field, or an invalid lowThreshold',
+    );
   }
   const { name, accountLabel, notes, lowThreshold } = details;
   const encryptField = (field: DetailsField, text: string): string =>

@@ -14,7 +14,7 @@ import { countCodes } from '../codes/codeRecords';
 import { createCodeRecords } from '../codes/newCodes';
 import { runUnlocked } from '../context';
 import type { VaultContext } from '../context';
-import { finishDraft } from '../draft';
+import { discardDraft, finishDraft } from '../draft';
 import { VaultStateError } from '../errors';
 import { requestAlertPermission } from '../settings';
 import { commitServiceChange, createDetailsChange } from './serviceChange';
@@ -72,7 +72,7 @@ export function updateService(
     const service = await readService(context.platform.database, serviceId);
     const change = createDetailsChange(session, service, details);
     const summary = await commitServiceChange(context, session, change);
-    finishDraft(context);
+    discardDraft(context);
     return summary;
   });
 }
