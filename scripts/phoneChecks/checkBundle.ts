@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT_PATH } from '../projectPaths';
-import { runReactNative } from './runReactNative';
+import { buildBundle } from './buildBundle';
 
 const MAX_BYTECODE_BYTES = 6_500_000;
 const DEVELOPMENT_PATH_PATTERN = /^(dev|scripts|test)\//;
@@ -13,23 +13,12 @@ const HERMESC_PATH = path.join(
   'hermesc',
 );
 
-/** Builds the release bundle with the flags of the native builds. */
 export function checkBundle(
   platform: 'android' | 'ios',
   outputPath: string,
 ): string[] {
-  const bundlePath = path.join(outputPath, `${platform}.js`);
-  const sourceMapPath = `${bundlePath}.map`;
+  const { bundlePath, sources } = buildBundle(platform, outputPath);
   const bytecodePath = path.join(outputPath, `${platform}.hbc`);
-  runReactNative([
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
-  ]);
   execFileSync(HERMESC_PATH, [
     '-w',
     '-O',
@@ -39,9 +28,6 @@ export function checkBundle(
     bundlePath,
   ]);
 
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {
-    sources: string[];
-  };
   const problems = sources
     .map((source) => path.relative(ROOT_PATH, source))
     .filter((source) => DEVELOPMENT_PATH_PATTERN.test(source))
