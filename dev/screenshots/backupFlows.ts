@@ -25,6 +25,9 @@ export const exportPdf: Flow = async (app, capture) => {
   await configureFake(app, 'pdfExporter', { outcome: 'cancelled' });
   const resume = await suspendMethod(app, 'pdfExporter', 'savePdf');
   await app.pressButtons('Save PDF');
+  await app.page
+    .locator('[role=progressbar]:not([aria-valuenow="0"])')
+    .waitFor();
   await capture('progress');
   await resume();
   await app.waitForText('Cancelled');

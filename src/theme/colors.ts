@@ -3,7 +3,7 @@ const LIGHT_COLORS = {
   surface: '#FFFFFF',
   surfaceMuted: '#F5F5F4',
   surfacePressed: '#E7E5E4',
-  keySurface: '#F0EFED',
+  controlSurface: '#F0EFED',
   border: '#E7E5E4',
   controlBorder: '#78716C',
   text: '#1C1917',
@@ -31,7 +31,7 @@ const DARK_COLORS: Colors = {
   surface: '#1C1917',
   surfaceMuted: '#292524',
   surfacePressed: '#35302D',
-  keySurface: '#292524',
+  controlSurface: '#292524',
   border: '#292524',
   controlBorder: '#78716C',
   text: '#FAFAF9',
@@ -64,7 +64,8 @@ export const TONES: Record<Tone, { text: ColorName; surface: ColorName }> = {
   danger: { text: 'dangerText', surface: 'dangerSurface' },
 };
 
-const AVATAR_HUES = [18, 45, 95, 160, 200, 232, 268, 330];
+/** No amber or green, which stand for a status. */
+const AVATAR_HUES = [18, 175, 200, 228, 262, 295, 335];
 
 export function getAvatarColors(
   name: string,

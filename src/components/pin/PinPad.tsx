@@ -101,7 +101,7 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  digit: { backgroundColor: colors.keySurface },
+  digit: { backgroundColor: colors.controlSurface },
   pressed: { backgroundColor: colors.meterTrack },
   disabled: { opacity: 0.35 },
 }));

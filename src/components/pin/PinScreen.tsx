@@ -132,6 +132,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
   },
   mark: { marginVertical: SPACING.sm },
-  message: { minHeight: 44 },
+  message: { minHeight: 44, paddingBottom: SPACING.xs },
   footer: { gap: SPACING.xs, paddingTop: SPACING.lg },
 });

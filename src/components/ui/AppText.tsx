@@ -25,7 +25,7 @@ export function AppText({
       {...textProps}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color] },
+        { minWidth: 0, color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -21,7 +21,7 @@ interface ButtonColors {
 
 const VARIANTS = {
   primary: { content: 'onAccent', fill: 'accent' },
-  secondary: { content: 'text', fill: 'surfaceMuted' },
+  secondary: { content: 'text', fill: 'controlSurface' },
   danger: { content: 'onDanger', fill: 'dangerText' },
   text: { content: 'accentText' },
   dangerText: { content: 'dangerText' },

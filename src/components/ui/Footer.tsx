@@ -5,8 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 
+interface FooterProps extends ViewProps {
+  /** For a footer that content scrolls under. */
+  hasDivider?: boolean;
+}
+
 /** A screen's main actions, above the home indicator. */
-export function Footer({ style, ...viewProps }: ViewProps): ReactElement {
+export function Footer({
+  hasDivider = false,
+  style,
+  ...viewProps
+}: FooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -14,6 +23,7 @@ export function Footer({ style, ...viewProps }: ViewProps): ReactElement {
       {...viewProps}
       style={[
         styles.footer,
+        hasDivider && styles.divider,
         { paddingBottom: insets.bottom + SPACING.md },
         style,
       ]}
@@ -28,4 +38,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingTop: SPACING.md,
     backgroundColor: colors.background,
   },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -59,7 +59,11 @@ export function ListRow({
             {label}
           </AppText>
           {description ? (
-            <AppText variant="footnote" color="textMuted">
+            <AppText
+              variant="footnote"
+              color="textMuted"
+              numberOfLines={value ? 1 : undefined}
+            >
               {description}
             </AppText>
           ) : null}
@@ -92,6 +96,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  labels: { flexGrow: 1, flexShrink: 1 },
+  labels: { flexGrow: 1, flexBasis: '50%' },
   value: { flexShrink: 1 },
 }));

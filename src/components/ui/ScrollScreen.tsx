@@ -14,10 +14,12 @@ import type { ScreenProps } from './Screen';
 interface ScrollScreenProps extends ScreenProps {
   /** Stays below the content, and above the keyboard. */
   footer?: ReactNode;
+  hasFooterDivider?: boolean;
 }
 
 export function ScrollScreen({
   footer,
+  hasFooterDivider,
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
@@ -39,6 +41,7 @@ export function ScrollScreen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <Footer
+            hasDivider={hasFooterDivider}
             onLayout={(event) =>
               setFooterHeight(event.nativeEvent.layout.height)
             }

@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useContext, useEffect } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -53,6 +54,16 @@ export function Sheet({
     [progress],
   );
 
+  // The keyboard shrinks the sheet, whose field and buttons are at the end.
+  const scrollRef = useRef<ScrollView>(null);
+  const heightRef = useRef(0);
+  function scrollToEndOnShrink({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height < heightRef.current) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+    heightRef.current = nativeEvent.layout.height;
+  }
+
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -75,6 +86,8 @@ export function Sheet({
         style={[styles.panel, panelStyle]}
       >
         <ScrollView
+          ref={scrollRef}
+          onLayout={scrollToEndOnShrink}
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

@@ -6,13 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext } from '../../contexts/ToastContext';
 import type { ToastMessage } from '../../contexts/ToastContext';
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
-import { CONTROL_HEIGHT, FLOATING_SHADOW, SPACING } from '../../theme/tokens';
+import { FLOATING_SHADOW, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const VISIBLE_MS = 3000;
-const FOOTER_CLEARANCE = CONTROL_HEIGHT + SPACING.xxl;
+/** Clears a footer with a button and a notice. */
+const FOOTER_CLEARANCE = 128;
 
 function Toast({ text, icon }: ToastMessage): ReactElement {
   const styles = useStyles();

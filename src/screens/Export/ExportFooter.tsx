@@ -50,7 +50,7 @@ export function ExportFooter({
   const { t } = useTranslation();
   if (state.status === 'running') {
     return (
-      <Footer>
+      <Footer hasDivider>
         <ExportProgress fraction={state.fraction} />
       </Footer>
     );
@@ -58,7 +58,7 @@ export function ExportFooter({
   const error =
     formError ?? (state.status === 'failed' ? t('export.failed') : null);
   return (
-    <Footer>
+    <Footer hasDivider>
       {error && <Banner tone="danger" text={error} />}
       {!error && state.status === 'cancelled' && (
         <Banner tone="neutral" text={t('export.cancelled')} isAlert />

@@ -39,8 +39,8 @@ export function ForgotPinSheet({
           />
         </>
       )}
-      <AppText color="textMuted">{t('lock.forgotReinstall')}</AppText>
       <LastExportBanner lastExportedAt={lastExportedAt} />
+      <AppText color="textMuted">{t('lock.forgotReinstall')}</AppText>
       <Button
         label={t('lock.backToPin')}
         variant="secondary"

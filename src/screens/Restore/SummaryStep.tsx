@@ -40,6 +40,7 @@ export function SummaryStep({
   return (
     <ScrollScreen
       header={header}
+      hasFooterDivider
       footer={
         <>
           {restoring.hasFailed && (

@@ -14,7 +14,7 @@ import { UnreadableCodeRow } from './UnreadableCodeRow';
 import type { CodeActions } from './useCodeActions';
 
 /** The height at the bottom of the viewport that a toast covers. */
-const TOAST_CLEARANCE = 72;
+const TOAST_CLEARANCE = 100;
 
 interface CodeListProps {
   header: ReactNode;

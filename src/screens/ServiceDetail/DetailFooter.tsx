@@ -2,12 +2,11 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Footer } from '../../components/ui/Footer';
 import { SPACING } from '../../theme/tokens';
-import { createStylesHook } from '../../theme/useTheme';
 
 interface DetailFooterProps {
   hasNextCode: boolean;
@@ -26,10 +25,10 @@ export function DetailFooter({
   onReplaceCodes,
 }: DetailFooterProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   if (!hasNextCode) {
     return (
-      <Footer style={styles.footer}>
+      <Footer hasDivider>
         <AppText variant="secondary" color="dangerText" isCentered>
           {t('detail.emptyNotice')}
         </AppText>
@@ -43,7 +42,7 @@ export function DetailFooter({
     );
   }
   return (
-    <Footer style={styles.footer}>
+    <Footer hasDivider>
       {isLow && (
         <View style={styles.notice}>
           <AppText
@@ -71,8 +70,7 @@ export function DetailFooter({
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  footer: { borderTopWidth: 1, borderTopColor: colors.border },
+const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -82,4 +80,4 @@ const useStyles = createStylesHook((colors) => ({
     marginRight: -SPACING.sm,
   },
   noticeText: { flexGrow: 1, flexShrink: 1 },
-}));
+});

@@ -26,9 +26,6 @@ export function UnreadableCodeRow({
           <AppText variant="bodyStrong" color="dangerText">
             {t('detail.unreadable')}
           </AppText>
-          <AppText variant="footnote" color="textMuted">
-            {t('detail.unreadableHint')}
-          </AppText>
         </View>
       </View>
       <Button

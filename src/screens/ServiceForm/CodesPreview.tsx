@@ -60,7 +60,10 @@ export function CodesPreview({
 }: CodesPreviewProps): ReactElement {
   const { t } = useTranslation();
   const { rows, skippedRows, codeProblems, listProblem } = preview;
-  const [isSkippedListOpen, setIsSkippedListOpen] = useState(false);
+  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(
+    null,
+  );
+  const isSkippedListOpen = isExpandedByUser ?? rows.length === 0;
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const irregularIndexes = findIrregularIndexes(rows.map((row) => row.value));
   const skippedLabel = t('form.skipped', { count: skippedRows.length });
@@ -103,7 +106,7 @@ export function CodesPreview({
             <Touchable
               label={skippedLabel}
               aria-expanded={isSkippedListOpen}
-              onPress={() => setIsSkippedListOpen(!isSkippedListOpen)}
+              onPress={() => setIsExpandedByUser(!isSkippedListOpen)}
               style={styles.skippedToggle}
             >
               <AppText variant="secondary" color="textMuted">

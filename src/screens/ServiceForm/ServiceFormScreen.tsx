@@ -91,6 +91,7 @@ export function ServiceFormScreen(
           />
         )
       }
+      hasFooterDivider
       footer={
         <>
           {form.submitError && <Banner tone="danger" text={form.submitError} />}

@@ -37,7 +37,10 @@ export function ServiceListSkeleton(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   list: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  block: { borderRadius: RADIUS.control, backgroundColor: colors.keySurface },
+  block: {
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.controlSurface,
+  },
   search: { height: 46, marginBottom: SPACING.xxl },
   card: {
     height: 92,

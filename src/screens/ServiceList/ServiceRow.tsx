@@ -46,26 +46,31 @@ export const ServiceRow = memo(function ServiceRow({
       <Card style={styles.card}>
         <View style={styles.summary}>
           <Avatar name={service.name} size={44} />
-          <View style={styles.labels}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
-              {name}
-            </AppText>
-            {subtitle !== '' && (
+          <View style={styles.lines}>
+            <View style={styles.line}>
+              <AppText
+                variant="bodyStrong"
+                numberOfLines={2}
+                style={styles.label}
+              >
+                {name}
+              </AppText>
+              <AppText variant="secondary" color="textMuted">
+                <AppText variant="bodyStrong">{remainingCount}</AppText>
+                {` / ${totalCount}`}
+              </AppText>
+            </View>
+            <View style={styles.line}>
               <AppText
                 variant="secondary"
                 color={hasUnreadableDetails ? 'dangerText' : 'textMuted'}
                 numberOfLines={1}
+                style={styles.label}
               >
                 {subtitle}
               </AppText>
-            )}
-          </View>
-          <View style={styles.status}>
-            <AppText variant="secondary" color="textMuted">
-              <AppText variant="bodyStrong">{remainingCount}</AppText>
-              {` / ${totalCount}`}
-            </AppText>
-            <StatusBadge status={status} />
+              <StatusBadge status={status} />
+            </View>
           </View>
         </View>
         <CodeMeter counts={service} status={status} />
@@ -77,6 +82,13 @@ export const ServiceRow = memo(function ServiceRow({
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  labels: { flex: 1 },
-  status: { alignItems: 'flex-end', gap: 2 },
+  lines: { flex: 1, gap: 2 },
+  // With large text, the count and the badge wrap below their label.
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  label: { flexGrow: 1, flexBasis: '55%' },
 });

@@ -14,10 +14,10 @@ export const list = {
   loading: 'Loading services',
   needsCodes: 'Needs new codes',
   allGood: 'All good',
-  unreadableHint: 'Some details are damaged',
-  emptyTitle: 'No services yet. Add the first one',
+  unreadableHint: 'Damaged details',
+  emptyTitle: 'No services yet.\nAdd the first one',
   emptyBody:
-    'Paste the backup codes you got when you turned on two-factor sign-in.',
+    'Paste the backup codes you got when you turned on two-factor authentication.',
   noResultsTitle: 'No matching services',
   noResultsBody:
     'Search looks at names, accounts and notes. Try fewer letters.',
@@ -50,7 +50,7 @@ export const detail = {
   hidesIn: 'Hides in {{seconds}} s',
   usedAndHidesIn: '{{usedLabel}} · hides in {{seconds}} s',
   unreadable: 'Unreadable',
-  unreadableHint: 'This code is damaged.',
+
   copied: 'Copied, clears in {{seconds}} s',
   copyFailed: 'Could not copy, try again',
   revealFailed: 'Could not show the code, try again',
