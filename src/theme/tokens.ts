@@ -13,7 +13,7 @@ function createFont(
   fontFamily: FontName,
   fontSize: number,
   lineHeight: number,
-  letterSpacing = 0,
+  letterSpacing?: number,
 ): TextStyle {
   return { fontFamily, fontSize, lineHeight, letterSpacing };
 }

@@ -82,7 +82,7 @@ export function PinScreen({
             {title}
           </AppText>
           {body && (
-            <AppText color="textMuted" isCentered>
+            <AppText color="textMuted" isCentered style={styles.body}>
               {body}
             </AppText>
           )}
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
   },
   mark: { marginVertical: SPACING.sm },
-  message: { minHeight: 44, paddingBottom: SPACING.xs },
+  body: { maxWidth: 290 },
+  message: { maxWidth: 300, minHeight: 44, paddingBottom: SPACING.xs },
   footer: { gap: SPACING.xs, paddingTop: SPACING.lg },
 });

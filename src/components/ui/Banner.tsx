@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   action: {
     alignSelf: 'flex-start',
     marginTop: -SPACING.xs,
-    marginBottom: -SPACING.md,
+    marginBottom: -SPACING.sm,
     paddingHorizontal: 0,
   },
 });

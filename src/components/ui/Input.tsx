@@ -5,9 +5,12 @@ import { useVault } from '../../contexts/AppContext';
 import { TYPOGRAPHY } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
-/** Android keyboards learn from every text field except a password field. */
-export const UNLEARNED_KEYBOARD =
-  Platform.OS === 'android' ? 'visible-password' : 'default';
+/**
+ * The keyboard for a visible secret. On Android only a password keyboard does
+ * not learn, and on iOS only the ASCII one leaves quotes and dashes unchanged.
+ */
+export const SECRET_KEYBOARD_TYPE =
+  Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -38,6 +41,8 @@ export function Input({
       {...inputProps}
       style={[
         TYPOGRAPHY.body,
+        // iOS draws a single line off centre when it has a line height.
+        !inputProps.multiline && { lineHeight: undefined },
         { flex: 1, minWidth: 0, color: colors.text },
         style,
       ]}

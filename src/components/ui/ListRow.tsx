@@ -38,6 +38,8 @@ export function ListRow({
   isDestructive = false,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  // A long description must not push the value onto its own line.
+  const isTruncated = Boolean(description && value);
   return (
     <Touchable
       label={value ? `${label}, ${value}` : label}
@@ -54,7 +56,7 @@ export function ListRow({
         <Icon icon={icon} color={isDestructive ? 'dangerText' : 'textMuted'} />
       )}
       <View style={styles.content}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, isTruncated && styles.truncatedLabels]}>
           <AppText color={isDestructive ? 'dangerText' : 'text'}>
             {label}
           </AppText>
@@ -62,7 +64,7 @@ export function ListRow({
             <AppText
               variant="footnote"
               color="textMuted"
-              numberOfLines={value ? 1 : undefined}
+              numberOfLines={isTruncated ? 1 : undefined}
             >
               {description}
             </AppText>
@@ -96,6 +98,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  labels: { flexGrow: 1, flexBasis: '50%' },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  truncatedLabels: { flexBasis: '50%' },
   value: { flexShrink: 1 },
 }));

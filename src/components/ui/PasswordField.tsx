@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
-import { UNLEARNED_KEYBOARD } from './Input';
+import { SECRET_KEYBOARD_TYPE } from './Input';
 import { TextField } from './TextField';
 import type { TextFieldProps } from './TextField';
 
@@ -16,8 +16,9 @@ export function PasswordField(fieldProps: TextFieldProps): ReactElement {
       {...fieldProps}
       // A new input per mode, because Android keeps the input type flags of the last one.
       key={String(isVisible)}
-      secureTextEntry={!isVisible}
-      keyboardType={isVisible ? UNLEARNED_KEYBOARD : 'default'}
+      // An explicit false would clear Android's password keyboard flag.
+      secureTextEntry={isVisible ? undefined : true}
+      keyboardType={isVisible ? SECRET_KEYBOARD_TYPE : 'default'}
       accessory={
         <IconButton
           label={t(isVisible ? 'common.hidePassword' : 'common.showPassword')}

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
   },
   shortContent: { gap: SPACING.md, paddingHorizontal: 0 },
-  introduction: { gap: SPACING.sm },
+  introduction: { maxWidth: 340, gap: SPACING.sm },
 });

@@ -44,12 +44,11 @@ export function CodeList({
     if (revealedCode?.codeId !== codeId || !revealedCode.isAutomatic) {
       return;
     }
-    const rowBottom =
-      headerHeightRef.current +
-      nativeEvent.layout.y +
-      nativeEvent.layout.height;
+    const { y, height } = nativeEvent.layout;
+    const rowTop = headerHeightRef.current + y;
+    const centeredOffset = rowTop - (viewportHeightRef.current - height) / 2;
     scrollRef.current?.scrollTo({
-      y: Math.max(rowBottom + TOAST_CLEARANCE - viewportHeightRef.current, 0),
+      y: Math.max(Math.min(centeredOffset, rowTop), 0),
       animated: !isMotionReduced,
     });
   }

@@ -87,6 +87,8 @@ export function CodeRow({
             <AppText
               variant={isRevealed ? 'codeRevealed' : 'code'}
               color={isStruckThrough ? 'textMuted' : 'text'}
+              numberOfLines={isRevealed ? undefined : 1}
+              ellipsizeMode="clip"
               style={isStruckThrough && styles.struckThrough}
             >
               {value ?? MASK}

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.xs,
     marginRight: -SPACING.sm,
   },
-  noticeText: { flexGrow: 1, flexShrink: 1 },
+  noticeText: { flexGrow: 1, maxWidth: '100%' },
 });

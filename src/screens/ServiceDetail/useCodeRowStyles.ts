@@ -13,9 +13,10 @@ export const useCodeRowStyles = createStylesHook((colors) => ({
     paddingRight: SPACING.sm,
   },
   revealed: { backgroundColor: colors.accentSurface },
+  // Yoga never wraps a row whose only flexible child both grows and shrinks.
   code: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -23,10 +24,11 @@ export const useCodeRowStyles = createStylesHook((colors) => ({
     paddingVertical: 6,
   },
   number: { minWidth: NUMBER_WIDTH, paddingRight: SPACING.xs, flexShrink: 0 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
   usedDate: {
     flexShrink: 1,
+    marginLeft: 'auto',
     paddingHorizontal: SPACING.sm,
     textAlign: 'right',
   },

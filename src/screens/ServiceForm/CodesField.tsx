@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { UNLEARNED_KEYBOARD } from '../../components/ui/Input';
+import { SECRET_KEYBOARD_TYPE } from '../../components/ui/Input';
 import { TextField } from '../../components/ui/TextField';
 import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { useCodesText } from './useCodesText';
@@ -31,7 +31,7 @@ export function CodesField({ text, onChange }: CodesFieldProps): ReactElement {
       onChangeText={changeText}
       error={problem && t(`form.importProblem.${problem}`)}
       multiline
-      keyboardType={UNLEARNED_KEYBOARD}
+      keyboardType={SECRET_KEYBOARD_TYPE}
       returnKeyType={LINE_BREAK_KEY}
       smartInsertDelete={false}
       style={[text !== '' && TYPOGRAPHY.codeInput, styles.input]}

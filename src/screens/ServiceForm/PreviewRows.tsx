@@ -149,7 +149,7 @@ const useStyles = createStylesHook((colors) => ({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, maxWidth: '100%' },
   flag: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
   skippedText: { flexGrow: 1, flexBasis: 120 },

@@ -51,7 +51,7 @@ export const ServiceRow = memo(function ServiceRow({
               <AppText
                 variant="bodyStrong"
                 numberOfLines={2}
-                style={styles.label}
+                style={styles.name}
               >
                 {name}
               </AppText>
@@ -65,7 +65,7 @@ export const ServiceRow = memo(function ServiceRow({
                 variant="secondary"
                 color={hasUnreadableDetails ? 'dangerText' : 'textMuted'}
                 numberOfLines={1}
-                style={styles.label}
+                style={styles.subtitle}
               >
                 {subtitle}
               </AppText>
@@ -90,5 +90,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: SPACING.sm,
   },
-  label: { flexGrow: 1, flexBasis: '55%' },
+  name: { flexGrow: 1, flexBasis: '64%' },
+  subtitle: { flexGrow: 1, flexBasis: '55%' },
 });
