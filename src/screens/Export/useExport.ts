@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlatform, useVault } from '../../contexts/AppContext';
 import { useAction } from '../../hooks/useAction';
@@ -31,18 +32,11 @@ function needsReview(inspection: ExportInspection): boolean {
 
 export function useExport(serviceIds: string[], password: string): Export {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { pdfExporter } = usePlatform();
   const vault = useVault();
   const dispatch = useAppDispatch();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
-
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
 
   const exporting = useAction(
     async (destination: Destination, isReviewed: boolean = false) => {
@@ -61,7 +55,7 @@ export function useExport(serviceIds: string[], password: string): Export {
         onProgress: (fraction) => setState({ status: 'running', fraction }),
       });
       // Leaving the screen cancels the export, so no dialog opens over another screen.
-      if (!isMountedRef.current) {
+      if (!navigation.isFocused()) {
         return;
       }
       if (destination === 'save') {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useVault } from '../../contexts/AppContext';
 import { EMPTY_CODES_INPUT } from '../../lib/previewCodes';
@@ -22,11 +23,17 @@ function createDraft(service?: ServiceSummary): ServiceDraft {
 
 /** The form's input. The vault keeps an encrypted copy, which returns after a lock. */
 export function useDraft(service?: ServiceSummary): DraftState {
+  const navigation = useNavigation();
   const vault = useVault();
   const [pristine] = useState(() => createDraft(service));
   const [draft, setDraft] = useState(() => vault.readDraft() ?? pristine);
 
-  useEffect(() => vault.saveDraft(draft), [draft, vault]);
+  useEffect(() => {
+    // A closed form stays mounted while it slides out, and must leave no draft for the next one.
+    if (navigation.isFocused()) {
+      vault.saveDraft(draft);
+    }
+  }, [draft, navigation, vault]);
 
   return {
     draft,
