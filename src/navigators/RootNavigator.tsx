@@ -11,7 +11,7 @@ import { FailureScreen } from '../screens/Launch/FailureScreen';
 import { ScreenProtectionGate } from '../screens/Launch/ScreenProtectionGate';
 import { LockScreen } from '../screens/Lock/LockScreen';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
-import { launchApp } from '../store/sessionThunks';
+import { launchApp, lockApp } from '../store/sessionThunks';
 import { createStylesHook, useTheme } from '../theme/useTheme';
 import { VaultNavigator } from './VaultNavigator';
 
@@ -78,7 +78,7 @@ export function RootNavigator(): ReactElement {
         style={styles.root}
       >
         <ErrorBoundary
-          onError={vault.lockVault}
+          onError={() => dispatch(lockApp('automatic'))}
           onRetry={() => dispatch(launchApp())}
         >
           <ScreenProtectionGate>
