@@ -79,10 +79,9 @@ describe('the form', () => {
 
     await fireEventAsync.press(queryControls('button', 'Show password')[0]);
 
-    expect(screen.getByLabelText('PDF password').props).toMatchObject({
-      secureTextEntry: false,
-      value: TEST_PDF_PASSWORD,
-    });
+    const field = screen.getByLabelText('PDF password');
+    expect(field.props.secureTextEntry).toBeFalsy();
+    expect(field).toHaveDisplayValue(TEST_PDF_PASSWORD);
   });
 
   test('needs at least one chosen service', async () => {

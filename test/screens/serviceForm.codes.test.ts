@@ -143,6 +143,7 @@ test('asks the keyboard not to correct, capitalise or autofill codes', async () 
     autoComplete: 'off',
     autoCorrect: false,
     importantForAutofill: 'no',
+    keyboardType: 'ascii-capable',
     spellCheck: false,
   });
 });
