@@ -1,10 +1,10 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { getAvatarColors } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './ui/AppText';
 import { IconTile } from './ui/IconTile';
+import { Tile } from './ui/Tile';
 
 interface AvatarProps {
   /** Null for an unreadable name. */
@@ -20,17 +20,8 @@ export function Avatar({ name, size }: AvatarProps): ReactElement {
   const { text, surface } = getAvatarColors(name, scheme);
   const [initial] = name.normalize().toUpperCase();
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * 0.27,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: surface,
-      }}
-    >
+    <Tile size={size} backgroundColor={surface}>
+      {' '}
       <AppText
         variant={size >= 48 ? 'title' : 'bodyStrong'}
         allowFontScaling={false}
@@ -38,6 +29,6 @@ export function Avatar({ name, size }: AvatarProps): ReactElement {
       >
         {initial}
       </AppText>
-    </View>
+    </Tile>
   );
 }

@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { TONES } from '../../theme/colors';
 import type { Tone } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
+import { Tile } from './Tile';
 
 interface IconTileProps {
   icon: LucideIcon;
@@ -19,17 +19,9 @@ export function IconTile({
 }: IconTileProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size * 0.27,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors[TONES[tone].surface],
-      }}
-    >
+    <Tile size={size} backgroundColor={colors[TONES[tone].surface]}>
+      {' '}
       <Icon icon={icon} color={TONES[tone].text} size={size / 2} />
-    </View>
+    </Tile>
   );
 }

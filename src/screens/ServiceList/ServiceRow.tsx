@@ -41,6 +41,7 @@ export const ServiceRow = memo(function ServiceRow({
   return (
     <Touchable
       label={label.filter(Boolean).join(', ')}
+      accessibilityHint={hasUnreadableDetails ? subtitle : undefined}
       onPress={() => onOpen(service.id)}
     >
       <Card style={styles.card}>

@@ -39,7 +39,6 @@ export const detail = {
     'Some of this service’s details are damaged. Its codes are stored separately. Edit it to enter the details again.',
   revealCode: 'Reveal code {{number}}',
   revealedCode: 'Code {{number}}:',
-  hideHint: 'Hides the code',
   copyCode: 'Copy code {{number}}',
   codeHint: 'Code {{number}}',
   markUsed: 'Mark used',

@@ -48,24 +48,29 @@ async function setCodeStatus(
   return summary;
 }
 
+function markCode(
+  context: VaultContext,
+  codeId: string,
+  status: CodeStatus,
+): Promise<ServiceSummary> {
+  return runUnlocked(context, async (session) => {
+    const code = await readCode(context.platform.database, codeId);
+    return setCodeStatus(context, session, code, status);
+  });
+}
+
 export function markCodeUsed(
   context: VaultContext,
   codeId: string,
 ): Promise<ServiceSummary> {
-  return runUnlocked(context, async (session) => {
-    const code = await readCode(context.platform.database, codeId);
-    return setCodeStatus(context, session, code, 'used');
-  });
+  return markCode(context, codeId, 'used');
 }
 
 export function markCodeUnused(
   context: VaultContext,
   codeId: string,
 ): Promise<ServiceSummary> {
-  return runUnlocked(context, async (session) => {
-    const code = await readCode(context.platform.database, codeId);
-    return setCodeStatus(context, session, code, 'unused');
-  });
+  return markCode(context, codeId, 'unused');
 }
 
 /** Marks the service's first readable unused code. */
