@@ -10,6 +10,7 @@ export class FakeDatabase implements Database {
   onChange: (() => void) | null = null;
   private connection: SqlJsDatabase | null = null;
   private fileBytes: Uint8Array | null = null;
+  private isFileOutdated = false;
   private failure: { remainingStatementCount: number; message: string } | null =
     null;
 
@@ -51,6 +52,7 @@ export class FakeDatabase implements Database {
       connection.run('ROLLBACK');
       throw error;
     }
+    this.isFileOutdated = true;
     this.onChange?.();
   }
 
@@ -73,9 +75,10 @@ export class FakeDatabase implements Database {
 
   /** The raw file, or null if there is none. */
   getFileBytes(): Uint8Array | null {
-    if (this.connection) {
+    if (this.connection && this.isFileOutdated) {
       // export() reopens the connection, which resets its pragmas.
       this.fileBytes = this.connection.export();
+      this.isFileOutdated = false;
       this.applyPragmas();
     }
     return this.fileBytes;
@@ -85,6 +88,7 @@ export class FakeDatabase implements Database {
   setFileBytes(bytes: Uint8Array | null): void {
     this.connection?.close();
     this.connection = null;
+    this.isFileOutdated = false;
     this.fileBytes = bytes && Uint8Array.from(bytes);
     this.onChange?.();
   }

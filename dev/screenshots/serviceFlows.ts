@@ -91,6 +91,7 @@ export const form: Flow = async (app, capture) => {
   await capture('file-too-large');
 
   await codesField.fill(PASTED_LIST);
+  await scrollToText(app, 'Service name');
   await capture('preview');
   await app.pressButtons('2 lines skipped');
   await scrollToText(app, '2 lines skipped');

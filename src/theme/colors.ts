@@ -77,6 +77,6 @@ export function getAvatarColors(
   );
   const hue = AVATAR_HUES[hash % AVATAR_HUES.length] ?? 0;
   return scheme === 'light'
-    ? { text: `hsl(${hue}, 65%, 26%)`, surface: `hsl(${hue}, 85%, 93%)` }
+    ? { text: `hsl(${hue}, 65%, 26%)`, surface: `hsl(${hue}, 68%, 92%)` }
     : { text: `hsl(${hue}, 85%, 80%)`, surface: `hsl(${hue}, 35%, 20%)` };
 }

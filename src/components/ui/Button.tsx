@@ -22,6 +22,7 @@ interface ButtonColors {
 const VARIANTS = {
   primary: { content: 'onAccent', fill: 'accent' },
   secondary: { content: 'text', fill: 'controlSurface' },
+  muted: { content: 'text', fill: 'surfaceMuted' },
   danger: { content: 'onDanger', fill: 'dangerText' },
   text: { content: 'accentText' },
   dangerText: { content: 'dangerText' },

@@ -122,7 +122,7 @@ export function CodeRow({
             <Button
               label={t(isUsed ? 'detail.undo' : 'detail.markUsed')}
               hint={t('detail.codeHint', { number })}
-              variant={isUsed ? 'text' : 'secondary'}
+              variant={isUsed ? 'text' : 'muted'}
               isCompact
               isInert={actions.cooldownKey === code.id}
               onPress={() => actions.toggleUsed(code)}
