@@ -1,27 +1,29 @@
-import { findCandidates, type Candidate } from './parsing/candidates';
-import { detachListMarkers, resolveListNumbers } from './parsing/listNumbers';
+import { findCandidates } from './parsing/candidates/findCandidates';
+import type { Candidate } from './parsing/candidates/findCandidates';
+import { listSkippedLines } from './parsing/listSkippedLines';
 import {
   isLongText,
-  removeProseLines,
+  removeProseFromLongText,
   splitLongText,
 } from './parsing/longText';
-import { splitManually, type LocatedCode } from './parsing/manualSplit';
-import { removeMarkup } from './parsing/markup';
+import { findListProfile } from './parsing/selection/listProfile';
+import { recoverListRows } from './parsing/selection/recoverListRows';
+import { recoverWordRows } from './parsing/selection/recoverWordRows';
+import { regroupCandidates } from './parsing/selection/regroupCandidates';
+import {
+  listRejectedCandidates,
+  selectCodes,
+} from './parsing/selection/selectCodes';
+import { splitManually } from './parsing/splitManually';
+import { detachListMarkers } from './parsing/text/detachListMarkers';
 import {
   normalizeCharacters,
   removeInvisibleCharacters,
-} from './parsing/normalizeText';
-import { recoverListRows } from './parsing/recoverListRows';
-import { recoverWordRows } from './parsing/recoverWordRows';
-import { findReference } from './parsing/reference';
-import { regroupCandidates } from './parsing/regroup';
-import { joinWrappedCodes, repairSeparators } from './parsing/repairLines';
-import { selectCodes } from './parsing/selectCodes';
-import { listSkippedLines } from './parsing/skippedLines';
-import { rewriteTableRows } from './parsing/table';
-import type { Token } from './parsing/tokenize';
-import { tokenizeLines } from './parsing/tokenizeLines';
-import { isKnownWord } from './parsing/vocabulary';
+} from './parsing/text/normalizeText';
+import { removeMarkup } from './parsing/text/removeMarkup';
+import { joinWrappedCodes, repairSeparators } from './parsing/text/repairLines';
+import { rewriteTableRows } from './parsing/text/rewriteTableRows';
+import { tokenizeLines } from './parsing/tokens/tokenizeLines';
 
 export type SplitMode = 'auto' | 'line' | 'space';
 
@@ -32,62 +34,48 @@ export interface ParsedCode {
   isUsed: boolean;
 }
 
-export interface ParseResult {
+interface ParseResult {
   /** In reading order, with duplicates and entries of invalid length. */
   codes: ParsedCode[];
   /** The lines without a code, and code-like text left out of the other lines. */
   skippedLines: string[];
 }
 
+export interface LocatedCode extends ParsedCode {
+  lineIndex: number;
+}
+
 interface Selection {
   codes: LocatedCode[];
-  rejected: Candidate[];
-}
-
-function trimLines(lines: string[]): string[] {
-  return lines.map((line) => line.trim());
-}
-
-function readTokens(lines: string[]): Token[][] {
-  const tokenLines = tokenizeLines(lines);
-  resolveListNumbers(tokenLines);
-  return tokenLines;
+  /** Text that could have been a code and was not selected. */
+  rejectedCandidates: Candidate[];
 }
 
 function selectAutomatically(text: string): Selection {
-  const rows = rewriteTableRows(repairSeparators(text).split('\n'));
-  const lines = detachListMarkers(trimLines(rows));
-  const tokenLines = readTokens(lines);
-  const found = findCandidates(tokenLines);
-  let candidates = recoverWordRows(found.candidates, tokenLines);
-  const reference = findReference(candidates);
-  candidates = regroupCandidates(candidates, reference);
-  if (reference && reference.count > 1) {
-    candidates = recoverListRows(candidates, tokenLines, reference);
-  }
-  const codes = selectCodes(candidates, reference, found.isPlainList);
-  const codeSet = new Set(codes);
-  const rejected = candidates.filter(
-    (candidate) => !codeSet.has(candidate) && !isKnownWord(candidate.value),
-  );
-  return { codes, rejected };
+  const repairedText = repairSeparators(text);
+  const rewrittenLines = rewriteTableRows(repairedText.split('\n'));
+  const lines = detachListMarkers(rewrittenLines);
+  const tokenLines = tokenizeLines(lines);
+  const { candidates, isPlainList } = findCandidates(tokenLines);
+  const withWordRows = recoverWordRows(candidates, tokenLines);
+  const list = findListProfile(withWordRows);
+  const regrouped = regroupCandidates(withWordRows, list);
+  const withListRows = recoverListRows(regrouped, tokenLines, list);
+  const codes = selectCodes(withListRows, list, isPlainList);
+  return {
+    codes,
+    rejectedCandidates: listRejectedCandidates(withListRows, codes),
+  };
 }
 
-function selectFromText(text: string, splitMode: SplitMode): Selection {
+function selectInMode(text: string, splitMode: SplitMode): Selection {
   if (isLongText(text)) {
-    return { codes: splitLongText(text, splitMode), rejected: [] };
+    return { codes: splitLongText(text, splitMode), rejectedCandidates: [] };
   }
   if (splitMode === 'auto') {
     return selectAutomatically(text);
   }
-  const lines = detachListMarkers(trimLines(text.split('\n')));
-  const codes = splitManually(lines, readTokens(lines), splitMode);
-  return { codes, rejected: [] };
-}
-
-function removePageText(text: string): string {
-  const plainText = removeMarkup(text);
-  return isLongText(plainText) ? removeProseLines(plainText) : plainText;
+  return { codes: splitManually(text, splitMode), rejectedCandidates: [] };
 }
 
 /** Finds the backup codes in pasted `text`. docs/code-parsing.md describes the rules. */
@@ -97,19 +85,19 @@ export function parseCodes(
 ): ParseResult {
   const isAutomatic = splitMode === 'auto';
   const visibleText = removeInvisibleCharacters(text);
-  // Every later step keeps the line count, so a line index refers to this text.
+  // Every later step keeps the line count, so a `lineIndex` refers to `sourceText`.
   const sourceText = isAutomatic ? joinWrappedCodes(visibleText) : visibleText;
   const normalizedText = normalizeCharacters(sourceText);
-  const { codes, rejected } = selectFromText(
-    isAutomatic ? removePageText(normalizedText) : normalizedText,
-    splitMode,
-  );
+  const plainText = isAutomatic
+    ? removeProseFromLongText(removeMarkup(normalizedText))
+    : normalizedText;
+  const { codes, rejectedCandidates } = selectInMode(plainText, splitMode);
   return {
-    codes: codes.map((code) => ({
-      value: code.value,
-      listNumber: code.listNumber,
-      isUsed: code.isUsed,
+    codes: codes.map(({ value, listNumber, isUsed }) => ({
+      value,
+      listNumber,
+      isUsed,
     })),
-    skippedLines: listSkippedLines(sourceText.split('\n'), codes, rejected),
+    skippedLines: listSkippedLines(sourceText, codes, rejectedCandidates),
   };
 }

@@ -28,6 +28,7 @@ export function hasDigit(text: string): boolean {
   return DIGIT.test(text);
 }
 
+/** Returns whether `text` could be a word: it has vowels, and no long run of consonants. */
 export function isPronounceable(text: string): boolean {
   return (
     !UNPRONOUNCEABLE.test(text) ||
@@ -57,7 +58,7 @@ function classifyLetters(text: string): TextKind {
   return isRandom ? 'code' : 'word';
 }
 
-/** Judges one token by its characters alone. */
+/** Classifies the `text` of one token by its characters alone. */
 export function classifyText(text: string): TextKind {
   if (ADDRESS.test(text)) {
     return 'address';

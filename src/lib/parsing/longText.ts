@@ -1,5 +1,4 @@
-import type { SplitMode } from '../parseCodes';
-import type { LocatedCode } from './manualSplit';
+import type { LocatedCode, SplitMode } from '../parseCodes';
 
 /**
  * Bounds the time of the full analysis, which runs on every keystroke.
@@ -26,9 +25,9 @@ export function isLongText(text: string): boolean {
   );
 }
 
-/** Empties the lines that are evidently prose, such as the page around a list. */
-export function removeProseLines(text: string): string {
-  return text.replace(PROSE_LINE, '');
+/** Empties the prose lines of a long `text`, such as the web page around a list. Keeps the line count. */
+export function removeProseFromLongText(text: string): string {
+  return isLongText(text) ? text.replace(PROSE_LINE, '') : text;
 }
 
 /** Splits at separators alone. `text` holds far more entries than a service can, so the form rejects it. */

@@ -1,10 +1,10 @@
-/** Lowercase words, in the most common interface languages, that surround codes. */
+// Lowercase words, in the most common interface languages, that surround codes.
 
 function createWordSet(words: string): Set<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
-/** Words that make a sentence. None is in the BIP-39 recovery phrase list. */
+/** Articles, pronouns and the like, which indicate a sentence. None is in the BIP-39 recovery phrase list. */
 export const FUNCTION_WORDS = createWordSet(`
   a an and are as at be by for from has here if in is it its my no not of on
   or our so the them these they to was we with your
@@ -25,7 +25,7 @@ export const INTERFACE_WORDS = createWordSet(`
   clave codice codici código códigos codigo codigos код коды
 `);
 
-/** Words that mark a code as spent. */
+/** Words that mark a code as used. */
 export const USED_WORDS = [
   ...createWordSet(`
     used spent redeemed consumed

@@ -1,7 +1,9 @@
-import { MIN_CODE_LENGTH } from '../limits';
-import type { Candidate } from './candidates';
-import { hasDigit, isCapitalized, isSingleCase } from './classifyText';
-import { hasMetadataLabel, type Reference } from './reference';
+import { MIN_CODE_LENGTH } from '../../limits';
+import type { Candidate } from '../candidates/findCandidates';
+import { hasDigit, isCapitalized, isSingleCase } from '../classifyText';
+import { CODE_LABEL, isKnownWord } from '../vocabulary';
+import { hasMetadataLabel } from './listProfile';
+import type { ListProfile } from './listProfile';
 import {
   hasListPattern,
   isIrregularCode,
@@ -9,7 +11,6 @@ import {
   isRegularCode,
   MIN_UNIFORM_LIST_COUNT,
 } from './selectionRules';
-import { CODE_LABEL, isKnownWord } from './vocabulary';
 
 /** Text that differs from the list and occurs this often is a column value or an icon name. */
 const MIN_REPETITION_COUNT = 3;
@@ -23,27 +24,23 @@ function isShortName({ value }: Candidate): boolean {
   );
 }
 
+/** Returns whether a caption in a typed list is an entry, unlike a heading such as `Codes`. */
 function isTypedCaption({ value, position }: Candidate): boolean {
   return position === 'row' && (isSingleCase(value) || !isKnownWord(value));
 }
 
-/** Selects from text in which nothing looks random: a list of words, phrases or short numbers. */
-function selectWords(
-  candidates: Candidate[],
-  isPlainList: boolean,
-): Candidate[] {
-  if (isPlainList) {
-    return candidates;
+/** Returns whether `candidate` is a code, in text that has prose and nothing code-like. */
+function isWordCode(candidate: Candidate): boolean {
+  const { kind, position, listNumber, hasColon, label, value } = candidate;
+  if (position === 'row') {
+    return kind !== 'caption' || listNumber !== null;
   }
-  return candidates.filter(
-    ({ kind, position, listNumber, hasColon, label, value }) =>
-      position === 'row'
-        ? kind !== 'caption' || listNumber !== null
-        : kind !== 'caption' &&
-          (hasDigit(value)
-            ? hasColon || listNumber !== null
-            : hasColon && CODE_LABEL.test(label)),
-  );
+  if (kind === 'caption') {
+    return false;
+  }
+  return hasDigit(value)
+    ? hasColon || listNumber !== null
+    : hasColon && CODE_LABEL.test(label);
 }
 
 function countValues(candidates: Candidate[]): Map<string, number> {
@@ -57,11 +54,11 @@ function countValues(candidates: Candidate[]): Map<string, number> {
 /** Returns the `candidates` that are codes. `isPlainList` means that no line has prose. */
 export function selectCodes(
   candidates: Candidate[],
-  list: Reference | null,
+  list: ListProfile | null,
   isPlainList: boolean,
 ): Candidate[] {
   if (!list) {
-    return selectWords(candidates, isPlainList);
+    return isPlainList ? candidates : candidates.filter(isWordCode);
   }
   const rows = candidates.filter(
     ({ kind, position }) => kind !== 'caption' && position === 'row',
@@ -70,11 +67,14 @@ export function selectCodes(
     ({ kind, lineIndex }) =>
       kind === 'word' && !list.countsByLine.has(lineIndex),
   );
-  const isWordList = wordRows.length > Math.max(list.count, 2);
-  const isMixedList = rows.length > list.count * 2;
+  // Words outnumber the code-like rows, so the words are codes too.
+  const isWordList = wordRows.length > Math.max(list.codeCount, 2);
+  // Fewer than half of the rows have the pattern, so it does not rule out the others.
+  const isMixedList = rows.length > list.codeCount * 2;
+  // A service issues uniform codes, so the user typed this list.
   const isTypedList =
     isPlainList &&
-    (list.count < MIN_UNIFORM_LIST_COUNT ||
+    (list.codeCount < MIN_UNIFORM_LIST_COUNT ||
       wordRows.some(({ pattern }) => pattern !== list.pattern));
   const valueCounts = countValues(candidates);
   return candidates.filter((candidate) => {
@@ -85,7 +85,11 @@ export function selectCodes(
       return isRegularCode(candidate, list);
     }
     const valueCount = valueCounts.get(candidate.value) ?? 0;
-    if (valueCount >= MIN_REPETITION_COUNT && list.count > 1 && !isWordList) {
+    if (
+      valueCount >= MIN_REPETITION_COUNT &&
+      list.codeCount > 1 &&
+      !isWordList
+    ) {
       return false;
     }
     if (
@@ -102,4 +106,15 @@ export function selectCodes(
     }
     return isTypedList && isTypedCaption(candidate);
   });
+}
+
+/** Returns the `candidates` that are neither `codes` nor known words. */
+export function listRejectedCandidates(
+  candidates: Candidate[],
+  codes: Candidate[],
+): Candidate[] {
+  const codeSet = new Set(codes);
+  return candidates.filter(
+    (candidate) => !codeSet.has(candidate) && !isKnownWord(candidate.value),
+  );
 }

@@ -4,10 +4,11 @@ import {
   isCapitalized,
   isPronounceable,
   isSingleCase,
-  type TextKind,
-} from './classifyText';
-import { CODE_LABEL, isKnownWord } from './vocabulary';
+} from '../classifyText';
+import type { TextKind } from '../classifyText';
+import { CODE_LABEL, isKnownWord } from '../vocabulary';
 
+/** One code or word of a cell. */
 export interface Segment {
   value: string;
   kind: TextKind;
@@ -22,7 +23,7 @@ const NUMBER = /^\d+$/;
 const LOWERCASE_WORD = /^[a-z]{4,5}$/;
 
 /** `5 rows`, `10 left`. */
-const COUNT = /^\d\d? [a-z]{4,5}$/;
+const QUANTITY = /^\d\d? [a-z]{4,5}$/;
 
 function joinSegments(groups: Segment[]): Segment {
   const value = groups.map((group) => group.value).join(' ');
@@ -39,8 +40,8 @@ function hasRegularLengths(groups: Segment[]): boolean {
   );
 }
 
-/** Returns a test of whether a letters-only group belongs to the code that `codeGroups` are part of. */
-function createGroupTest(
+/** Returns a predicate for whether a letters-only group belongs to the code that `codeGroups` are part of. */
+function createGroupPredicate(
   codeGroups: Segment[],
   isWholeCell: boolean,
 ): (value: string) => boolean {
@@ -91,7 +92,7 @@ function joinRun(run: Segment[], isWholeCell: boolean): Segment[] {
   if (run.length < 2 || codeGroups.length === 0) {
     return run;
   }
-  const isCodeGroup = createGroupTest(codeGroups, isWholeCell);
+  const isCodeGroup = createGroupPredicate(codeGroups, isWholeCell);
   const segments: Segment[] = [];
   let groups: Segment[] = [];
   const flushGroups = (): void => {
@@ -125,7 +126,7 @@ function joinRun(run: Segment[], isWholeCell: boolean): Segment[] {
   return segments;
 }
 
-/** `gsvr gfyj`: groups without a digit, which are a code or two short words. */
+/** Joins `groups` of letters only, such as `gsvr gfyj`. Returns null if they read as separate words. */
 function joinLetterGroups(groups: Segment[]): Segment | null {
   const value = groups.map((group) => group.value).join(' ');
   const knownCount = groups.filter(
@@ -150,7 +151,7 @@ function joinLetterGroups(groups: Segment[]): Segment | null {
 /** Classifies the space-separated `texts` of one cell and joins those that are groups of one code. */
 export function joinGroups(texts: string[]): Segment[] {
   const tokens = texts.map((value) => ({ value, kind: classifyText(value) }));
-  if (COUNT.test(texts.join(' ')) && isPronounceable(texts[1] ?? '')) {
+  if (QUANTITY.test(texts.join(' ')) && isPronounceable(texts[1] ?? '')) {
     return tokens;
   }
   if (texts.every((text) => GROUP.test(text))) {

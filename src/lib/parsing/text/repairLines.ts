@@ -18,7 +18,7 @@ const LEADING_CHECK_MARK = /^[ \t]*[✓✔✅]/gm;
 const MARKED_LINE = /^[ \t]*[✓✔✅].*/gm;
 const TWO_DIGITS = /\d[A-Za-z -]{0,8}\d/;
 
-/** A check mark before every code is a bullet, since nobody saves a list that is used up. */
+/** A check mark before every code is a bullet, since nobody saves a list without an unused code. */
 function removeCheckMarkBullets(text: string): string {
   const markCount = text.match(LEADING_CHECK_MARK)?.length ?? 0;
   const unmarkedText = text.replace(MARKED_LINE, '');

@@ -1,6 +1,6 @@
-import { classifyText, hasDigit } from './classifyText';
-import { getCodePattern } from './codePattern';
-import { CODE_LABEL, METADATA_LABEL, USED_WORDS } from './vocabulary';
+import { classifyText, hasDigit } from '../classifyText';
+import { getCodePattern } from '../codePattern';
+import { CODE_LABEL, METADATA_LABEL, USED_WORDS } from '../vocabulary';
 
 type ColumnRole = 'code' | 'listNumber' | 'used' | 'status' | 'other';
 
@@ -25,7 +25,7 @@ const ROW_NUMBER = /^\d\d?(?:\.0*)?$/;
 const ALPHANUMERIC = /[A-Za-z\d]/;
 const SEPARATORS_AND_SYMBOLS = /[,;|\u2190-\u2bff]/g;
 const QUOTES = /^"|"$/g;
-/** Reads as prose, whatever the column titles look like. */
+/** Replaces the header line, so that no column title is taken for a code. */
 const HEADER_PLACEHOLDER = 'Codes:';
 
 /** Splits `line` at each `delimiter` outside double quotes. */
@@ -102,8 +102,8 @@ function rewriteRow(cells: string[], roles: ColumnRole[]): string | null {
     if (role === 'code') {
       entry.push(cell);
     } else if (role === 'listNumber' && ROW_NUMBER.test(cell)) {
-      const position = roles.includes('code', index) ? entry.length : 0;
-      entry.splice(position, 0, `${parseInt(cell, 10)}.`);
+      const insertionIndex = roles.includes('code', index) ? entry.length : 0;
+      entry.splice(insertionIndex, 0, `${parseInt(cell, 10)}.`);
     } else if (role === 'used' && getCodePattern(cell) !== codePattern) {
       notes.unshift(NEGATIVE_VALUE.test(cell) ? '' : '(used)');
       if (hasDigit(cell) && cell.length > 1) {

@@ -1,25 +1,32 @@
-import { MIN_CODE_LENGTH } from '../limits';
-import type { Candidate } from './candidates';
-import { hasDigit, isCapitalized, isPronounceable } from './classifyText';
+import { MIN_CODE_LENGTH } from '../../limits';
+import type { Candidate } from '../candidates/findCandidates';
+import { hasDigit, isCapitalized, isPronounceable } from '../classifyText';
+import { CODE_LABEL, isKnownWord } from '../vocabulary';
 import {
   fitsAlphabet,
   getListDistance,
   hasMetadataHeading,
-  type Reference,
-} from './reference';
-import { CODE_LABEL, isKnownWord } from './vocabulary';
+} from './listProfile';
+import type { ListProfile } from './listProfile';
 
 /** From this many codes of one pattern, a capitalised word next to them is a heading. */
 export const MIN_UNIFORM_LIST_COUNT = 3;
 
-function isNumberedRow(candidate: Candidate, list: Reference): boolean {
+function isNumberedRow(candidate: Candidate, list: ListProfile): boolean {
   return list.isNumbered && candidate.listNumber !== null;
 }
 
-export function hasListPattern(candidate: Candidate, list: Reference): boolean {
+/** Returns whether `candidate` has the group lengths of `list` and, if it reads as a word, its alphabet. */
+export function hasListPattern(
+  candidate: Candidate,
+  list: ListProfile,
+): boolean {
   const { value, pattern, kind } = candidate;
-  if (pattern !== list.pattern || kind === 'code') {
-    return pattern === list.pattern;
+  if (pattern !== list.pattern) {
+    return false;
+  }
+  if (kind === 'code') {
+    return true;
   }
   if (kind === 'word') {
     return fitsAlphabet(value, list);
@@ -40,8 +47,11 @@ export function hasListPattern(candidate: Candidate, list: Reference): boolean {
   );
 }
 
-/** A code in a sentence outside the list is an example. */
-export function isRegularCode(candidate: Candidate, list: Reference): boolean {
+/** Returns whether a `candidate` with the pattern of `list` is a code. In a sentence outside the list, it is an example. */
+export function isRegularCode(
+  candidate: Candidate,
+  list: ListProfile,
+): boolean {
   if (candidate.position !== 'sentence') {
     return true;
   }
@@ -54,20 +64,19 @@ export function isRegularCode(candidate: Candidate, list: Reference): boolean {
   );
 }
 
-/** Decides on code-like text whose pattern differs from that of `list`. */
+/** Returns whether a code-like `candidate` without the pattern of `list` is a code. */
 export function isIrregularCode(
   candidate: Candidate,
-  list: Reference,
+  list: ListProfile,
 ): boolean {
   const { position, value, lineIndex } = candidate;
-  const isList = list.count > 1;
   if (position === 'row') {
     return !hasMetadataHeading(candidate);
   }
   if (position === 'sentence' || list.countsByLine.has(lineIndex)) {
     return position === 'field' && isNumberedRow(candidate, list);
   }
-  const distance = getListDistance(candidate.lineIndex, list);
+  const distance = getListDistance(lineIndex, list);
   return (
     distance === 0 ||
     isNumberedRow(candidate, list) ||
@@ -75,15 +84,15 @@ export function isIrregularCode(
       candidate.label === '' &&
       hasDigit(value) &&
       Math.abs(value.length - list.codeLength) <= 1) ||
-    (!isList && candidate.hasColon)
+    (list.codeCount === 1 && candidate.hasColon)
   );
 }
 
-/** Decides on a word or a too-short entry. `isPlainList` means that no line has prose. */
+/** Returns whether a word or too-short `candidate` is a code. With `allowsAnyRow`, it need not be next to `list`. */
 export function isIrregularWord(
   candidate: Candidate,
-  list: Reference,
-  isPlainList: boolean,
+  list: ListProfile,
+  allowsAnyRow: boolean,
 ): boolean {
   const { position, value, lineIndex } = candidate;
   if (isNumberedRow(candidate, list) && !value.includes(' ')) {
@@ -92,7 +101,7 @@ export function isIrregularWord(
   if (position !== 'row') {
     return false;
   }
-  const distance = getListDistance(candidate.lineIndex, list);
+  const distance = getListDistance(lineIndex, list);
   // Groups of letters are a mistyped or incomplete code if they start like the others.
   if (value.includes(' ')) {
     return (
@@ -107,12 +116,12 @@ export function isIrregularWord(
     return false;
   }
   const isUppercaseHeading =
-    list.count >= MIN_UNIFORM_LIST_COUNT &&
+    list.codeCount >= MIN_UNIFORM_LIST_COUNT &&
     lineIndex < list.firstLineIndex &&
     value.length >= MIN_CODE_LENGTH &&
     value !== value.toLowerCase();
   return (
-    (isPlainList && !isUppercaseHeading) ||
+    (allowsAnyRow && !isUppercaseHeading) ||
     distance === 0 ||
     (distance === 1 && value.length < MIN_CODE_LENGTH)
   );

@@ -1,6 +1,6 @@
-import { USED_WORDS } from './vocabulary';
+import { USED_WORDS } from '../vocabulary';
 
-export type TokenKind =
+type TokenKind =
   /** A word, a code or one group of a code. */
   | 'text'
   /** A date, time, URL, phone number or code fence. */

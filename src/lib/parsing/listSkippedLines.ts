@@ -6,19 +6,20 @@ interface LocatedText {
 /** A table rule or a list number that stands on its own line. */
 const LAYOUT_LINE = /^(?:[-=_|+: ]{3,}|\d\d?[.:)])$/;
 
-/** Lists, in reading order, the `lines` without `codes` and the `rejected` text of the other lines. */
+/** Lists, in reading order, the lines of `text` without `codes` and the `rejectedTexts` of the other lines. */
 export function listSkippedLines(
-  lines: string[],
+  text: string,
   codes: LocatedText[],
-  rejected: LocatedText[],
+  rejectedTexts: LocatedText[],
 ): string[] {
+  const lines = text.split('\n');
   const hasCode = new Uint8Array(lines.length);
   for (const code of codes) {
     hasCode[code.lineIndex] = 1;
   }
   const fragmentsByLine = new Map<number, string[]>();
   const listedValues = new Set<string>();
-  for (const { value, lineIndex } of rejected) {
+  for (const { value, lineIndex } of rejectedTexts) {
     if (hasCode[lineIndex] && !listedValues.has(value)) {
       listedValues.add(value);
       const fragments = fragmentsByLine.get(lineIndex) ?? [];
@@ -30,7 +31,9 @@ export function listSkippedLines(
     if (hasCode[lineIndex]) {
       return fragmentsByLine.get(lineIndex) ?? [];
     }
-    const text = line.trim();
-    return text === '' || LAYOUT_LINE.test(text) ? [] : text;
+    const trimmedLine = line.trim();
+    return trimmedLine === '' || LAYOUT_LINE.test(trimmedLine)
+      ? []
+      : trimmedLine;
   });
 }

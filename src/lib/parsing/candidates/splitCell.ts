@@ -1,8 +1,9 @@
-import { MIN_CODE_LENGTH } from '../limits';
-import { classifyText, isSingleCase } from './classifyText';
-import { getCodePattern } from './codePattern';
-import { joinGroups, MAX_GROUP_LENGTH, type Segment } from './joinGroups';
-import { FUNCTION_WORDS, isKnownWord } from './vocabulary';
+import { MIN_CODE_LENGTH } from '../../limits';
+import { classifyText, isSingleCase } from '../classifyText';
+import { getCodePattern } from '../codePattern';
+import { FUNCTION_WORDS, isKnownWord } from '../vocabulary';
+import { joinGroups, MAX_GROUP_LENGTH } from './joinGroups';
+import type { Segment } from './joinGroups';
 
 const PHRASE = /^[A-Za-z][a-z]+(?: [a-z]{2,})+$/;
 const MIN_RECOVERY_PHRASE_WORD_COUNT = 12;
@@ -40,7 +41,7 @@ function isCodeSeries(segments: Segment[]): boolean {
   );
 }
 
-/** `correct horse battery staple`: words without grammar, which form one code. */
+/** Joins `texts` such as `correct horse battery staple`. Returns null for a sentence or heading. */
 function readPhrase(texts: string[]): Segment | null {
   const value = texts.join(' ');
   if (!PHRASE.test(value) || texts.some((text) => FUNCTION_WORDS.has(text))) {

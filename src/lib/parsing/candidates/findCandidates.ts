@@ -1,23 +1,28 @@
-import { MIN_CODE_LENGTH } from '../limits';
-import { hasDigit, type TextKind } from './classifyText';
-import { getCodePattern } from './codePattern';
-import { parseListNumber } from './listNumbers';
-import { readEntries, type Entry } from './readEntries';
-import type { Token } from './tokenize';
-import { applyUsedLines } from './usedLines';
-import { FUNCTION_WORDS } from './vocabulary';
+import { MIN_CODE_LENGTH } from '../../limits';
+import { hasDigit } from '../classifyText';
+import type { TextKind } from '../classifyText';
+import { getCodePattern } from '../codePattern';
+import { parseListNumber } from '../tokens/listNumbers';
+import type { Token } from '../tokens/tokenizeLine';
+import { FUNCTION_WORDS } from '../vocabulary';
+import { applyUsedLines } from './applyUsedLines';
+import { readEntries } from './readEntries';
+import type { Entry } from './readEntries';
 
-export type Position =
-  /** The line has no words besides. */
+/** Where a candidate stands on its line. */
+type Position =
+  /** On a line without prose. */
   | 'row'
-  /** Starts the line, follows a label or fills a table cell. */
+  /** On a line with prose, at its start, after a label or in a table cell. */
   | 'field'
+  /** Anywhere else on a line with prose. */
   | 'sentence';
 
 /** Text that may be a code. */
 export interface Candidate {
   value: string;
   kind: TextKind;
+  /** The result of `getCodePattern` for `value`. */
   pattern: string;
   listNumber: number | null;
   isUsed: boolean;
@@ -25,6 +30,7 @@ export interface Candidate {
   position: Position;
   /** The words before it on its line. */
   label: string;
+  /** Whether a colon or dash separates `label` from it. */
   hasColon: boolean;
   /** The previous line, if it has only words. */
   heading: string;
@@ -48,6 +54,7 @@ function hasProse(entries: Entry[], tokens: Token[]): boolean {
   );
 }
 
+/** Returns the words directly before `entries[index]`. */
 function getLabel(entries: Entry[], index: number): string {
   const words: string[] = [];
   for (let offset = 1; offset <= MAX_LABEL_WORD_COUNT; offset += 1) {
@@ -60,10 +67,10 @@ function getLabel(entries: Entry[], index: number): string {
   return words.join(' ');
 }
 
-function createCandidate(
-  { value, kind, listNumber, isUsed }: Entry,
+export function createCandidate(
+  { value, kind, listNumber, isUsed }: Omit<Entry, 'isWholeCell' | 'isLabel'>,
   lineIndex: number,
-  heading: string,
+  heading = '',
 ): Candidate {
   return {
     value,
@@ -121,7 +128,7 @@ function findEmbeddedCandidates(
       : entry.value.replace(SENTENCE_END, '');
     // Next to words, a short number is more often a year or a count.
     const kind = SHORT_NUMBER.test(value) ? 'word' : entry.kind;
-    const candidate = createCandidate({ ...entry, value, kind }, lineIndex, '');
+    const candidate = createCandidate({ ...entry, value, kind }, lineIndex);
     candidate.position = isField ? 'field' : 'sentence';
     candidate.label = getLabel(entries, index);
     candidate.hasColon = hasColon;
@@ -130,8 +137,8 @@ function findEmbeddedCandidates(
   return candidates;
 }
 
-/** One `Office365` is a name, and a list of `Monkey44` and the like is codes. Changes `candidates` in place. */
-function promoteNumberedNames(candidates: Candidate[]): void {
+/** Reclassifies, in place, names with a number as codes if there are several: `Tiger44`, `Marble17`, `Window93`. A single `Office365` stays a name. */
+function reclassifyNumberedNames(candidates: Candidate[]): void {
   const names = candidates.filter(
     ({ kind, position, value }) =>
       kind === 'caption' && position === 'row' && hasDigit(value),
@@ -143,7 +150,7 @@ function promoteNumberedNames(candidates: Candidate[]): void {
   }
 }
 
-/** Returns the candidates of all lines in reading order, and whether any line has prose. */
+/** Returns the candidates of all lines in reading order, and whether no line has prose. */
 export function findCandidates(tokenLines: Token[][]): {
   candidates: Candidate[];
   isPlainList: boolean;
@@ -153,8 +160,9 @@ export function findCandidates(tokenLines: Token[][]): {
   const candidates: Candidate[] = [];
   let isPlainList = true;
   let heading = '';
-  // The numbers on the preceding lines. Several in a row are a column that was copied apart from its codes.
-  let danglingNumbers: number[] = [];
+  // List numbers that ended the preceding lines. A single one numbers the next entry;
+  // several are a column that was copied apart from its codes, and are ignored.
+  let pendingNumbers: number[] = [];
   tokenLines.forEach((tokens, lineIndex) => {
     const lastToken = tokens[tokens.length - 1];
     if (!lastToken) {
@@ -162,10 +170,10 @@ export function findCandidates(tokenLines: Token[][]): {
     }
     const entries = entryLines[lineIndex] ?? [];
     if (entries[0]) {
-      if (danglingNumbers.length === 1) {
-        entries[0].listNumber ??= danglingNumbers[0] ?? null;
+      if (pendingNumbers.length === 1) {
+        entries[0].listNumber ??= pendingNumbers[0] ?? null;
       }
-      danglingNumbers = [];
+      pendingNumbers = [];
     }
     if (hasProse(entries, tokens)) {
       isPlainList = false;
@@ -178,9 +186,9 @@ export function findCandidates(tokenLines: Token[][]): {
     const hasCode = entries.some(({ kind }) => kind === 'code');
     heading = hasCode ? '' : getLabel(entries, entries.length);
     if (lastToken.kind === 'listNumber') {
-      danglingNumbers.push(parseListNumber(lastToken));
+      pendingNumbers.push(parseListNumber(lastToken));
     }
   });
-  promoteNumberedNames(candidates);
+  reclassifyNumberedNames(candidates);
   return { candidates, isPlainList };
 }

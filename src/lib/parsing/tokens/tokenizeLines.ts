@@ -1,4 +1,6 @@
-import { tokenizeLine, type Token } from './tokenize';
+import { resolveListNumbers } from './listNumbers';
+import { tokenizeLine } from './tokenizeLine';
+import type { Token } from './tokenizeLine';
 
 const LIST_MARKER = /^(?:\d\d?[.:)]|[-*•]) /;
 const SYMBOL_INSIDE_CODE = /[A-Za-z\d][!$%^&*#?+]+[A-Za-z\d]/;
@@ -6,21 +8,21 @@ const LAYOUT_SYNTAX = /[\s,;|"`]|:\/\/|~~|^\*\*|^[([<'].*[)\]>']$|^\d\d?[.)]/;
 const WHITESPACE = /\s/;
 
 /**
- * Tokenizes `lines`, except the rows of a list of password-like codes such as `a8$K(q!2`.
- * In those, brackets and commas are characters of the code.
+ * Returns the tokens of each of `lines`. In a list of password-like codes such as
+ * `a8$K(q!2`, brackets and commas are characters of the code, so each row is one token.
  */
 export function tokenizeLines(lines: string[]): Token[][] {
   const bodies = lines.map((line) => line.replace(LIST_MARKER, ''));
-  const codeLengths = new Set(
+  const symbolCodeLengths = new Set(
     bodies
       .filter(
         (body) => SYMBOL_INSIDE_CODE.test(body) && !LAYOUT_SYNTAX.test(body),
       )
       .map((body) => body.length),
   );
-  return lines.map((line, index) => {
+  const tokenLines = lines.map((line, index): Token[] => {
     const text = bodies[index] ?? '';
-    if (!codeLengths.has(text.length) || WHITESPACE.test(text)) {
+    if (!symbolCodeLengths.has(text.length) || WHITESPACE.test(text)) {
       return tokenizeLine(line);
     }
     const start = line.length - text.length;
@@ -29,4 +31,6 @@ export function tokenizeLines(lines: string[]): Token[][] {
       { kind: 'text', text, start },
     ];
   });
+  resolveListNumbers(tokenLines);
+  return tokenLines;
 }

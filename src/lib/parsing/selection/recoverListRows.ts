@@ -1,12 +1,14 @@
-import type { Candidate } from './candidates';
-import { hasDigit, isCapitalized, isPronounceable } from './classifyText';
-import { getCodePattern } from './codePattern';
-import { fitsAlphabet, getListDistance, type Reference } from './reference';
-import { createRowCandidate, readRow, replaceLines, type Row } from './rows';
-import type { Token } from './tokenize';
-import { INTERFACE_WORDS } from './vocabulary';
+import type { Candidate } from '../candidates/findCandidates';
+import { hasDigit, isCapitalized, isPronounceable } from '../classifyText';
+import { getCodePattern } from '../codePattern';
+import type { Token } from '../tokens/tokenizeLine';
+import { INTERFACE_WORDS } from '../vocabulary';
+import { fitsAlphabet, getListDistance } from './listProfile';
+import type { ListProfile } from './listProfile';
+import { createRowCode, createRowNote, readRow, replaceLines } from './rows';
+import type { Row } from './rows';
 
-function isInsideList(row: Row, list: Reference): boolean {
+function isInsideList(row: Row, list: ListProfile): boolean {
   return (
     (row.lineIndex > list.firstLineIndex &&
       row.lineIndex < list.lastLineIndex) ||
@@ -14,7 +16,7 @@ function isInsideList(row: Row, list: Reference): boolean {
   );
 }
 
-/** Returns whether `groups`, which have the pattern of the list, are words all the same. */
+/** Returns whether `groups`, which have the pattern of the list, are nevertheless a heading or button. */
 function isCaption(
   groups: string[],
   hasNote: boolean,
@@ -35,7 +37,7 @@ function isCaption(
 }
 
 /** Reads `row` as a code of `list` and an optional note. */
-function matchRow(row: Row, list: Reference): Candidate[] {
+function matchRow(row: Row, list: ListProfile): Candidate[] {
   const isInside = isInsideList(row, list);
   const groupCount = list.pattern.split(' ').length;
   const groups = row.texts.slice(0, groupCount);
@@ -50,18 +52,19 @@ function matchRow(row: Row, list: Reference): Candidate[] {
   ) {
     return [];
   }
-  const code = createRowCandidate(row, groups, true);
-  return notes.length > 0
-    ? [code, createRowCandidate(row, notes, false)]
-    : [code];
+  const code = createRowCode(row, groups);
+  return notes.length > 0 ? [code, createRowNote(row, notes)] : [code];
 }
 
 /** Recovers the rows in or next to `list` that have its pattern and were read as words or as a date. */
 export function recoverListRows(
   candidates: Candidate[],
   tokenLines: Token[][],
-  list: Reference,
+  list: ListProfile | null,
 ): Candidate[] {
+  if (!list || list.codeCount < 2) {
+    return candidates;
+  }
   const matchedLineIndexes = new Set(
     candidates
       .filter(
@@ -77,7 +80,5 @@ export function recoverListRows(
       : readRow(tokens, lineIndex);
     return row ? matchRow(row, list) : [];
   });
-  return recovered.length > 0
-    ? replaceLines(candidates, recovered)
-    : candidates;
+  return replaceLines(candidates, recovered);
 }

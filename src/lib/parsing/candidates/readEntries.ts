@@ -1,7 +1,8 @@
-import { hasDigit, type TextKind } from './classifyText';
-import { parseListNumber } from './listNumbers';
+import { hasDigit } from '../classifyText';
+import type { TextKind } from '../classifyText';
+import { parseListNumber } from '../tokens/listNumbers';
+import type { Token } from '../tokens/tokenizeLine';
 import { splitCell } from './splitCell';
-import type { Token } from './tokenize';
 
 /** A code or word of a line, with the markers that apply to it. */
 export interface Entry {
@@ -9,7 +10,7 @@ export interface Entry {
   kind: TextKind;
   listNumber: number | null;
   isUsed: boolean;
-  /** Nothing but codes stands between the separators on either side. */
+  /** Its cell, the text between two separators, holds only this entry or only codes. */
   isWholeCell: boolean;
   /** A colon follows, or a dash and a code. */
   isLabel: boolean;
@@ -46,14 +47,15 @@ function isLabelDash(tokens: Token[], index: number): boolean {
   );
 }
 
-/** Splits `tokens` into cells and attaches list numbers and used markers to their entries. */
+/** Splits the `tokens` of one line into cells, and attaches list numbers and used markers to their entries. */
 export function readEntries(tokens: Token[]): Entry[] {
   const entries: Entry[] = [];
   let texts: string[] = [];
   let listNumber: number | null = null;
   let isNextUsed = false;
   let isStruck = false;
-  let doMarkersPrecede = false;
+  // Set once a used marker precedes its code, as in `USED 4821 9034`.
+  let hasLeadingMarkers = false;
   let lastCode: Entry | undefined;
 
   const flushCell = (isLabel: boolean): void => {
@@ -119,11 +121,11 @@ export function readEntries(tokens: Token[]): Entry[] {
       if (followsText && entries[entries.length - 1] !== lastCode) {
         continue;
       }
-      if (lastCode && !doMarkersPrecede) {
+      if (lastCode && !hasLeadingMarkers) {
         lastCode.isUsed = true;
       } else {
         isNextUsed = true;
-        doMarkersPrecede = doMarkersPrecede || listNumber === null;
+        hasLeadingMarkers ||= listNumber === null;
       }
     }
   }

@@ -1,8 +1,8 @@
+import type { Token } from '../tokens/tokenizeLine';
 import type { Entry } from './readEntries';
-import type { Token } from './tokenize';
 
 /** `(used)` or `"used": true`. A bare `Used` may replace a code instead of describing one. */
-const TRAILING_MARKER = /[:=([]/;
+const EXPLICIT_MARKER = /[:=([]/;
 
 /** Applies, in place, the used markers that stand on a line without a code: under one code, or as a heading. */
 export function applyUsedLines(
@@ -22,7 +22,7 @@ export function applyUsedLines(
     } else if (
       marker &&
       entries.length === 0 &&
-      TRAILING_MARKER.test(marker.text)
+      EXPLICIT_MARKER.test(marker.text)
     ) {
       const previousEntry = entryLines[lineIndex - 1]?.at(-1);
       if (previousEntry) {

@@ -1,12 +1,12 @@
-import type { Candidate } from './candidates';
-import { hasDigit, isPronounceable } from './classifyText';
-import { createRowCandidate, readRow, replaceLines, type Row } from './rows';
-import type { Token } from './tokenize';
-import { FUNCTION_WORDS } from './vocabulary';
+import type { Candidate } from '../candidates/findCandidates';
+import { hasDigit, isPronounceable } from '../classifyText';
+import type { Token } from '../tokens/tokenizeLine';
+import { FUNCTION_WORDS } from '../vocabulary';
+import { createRowCode, readRow, replaceLines } from './rows';
+import type { Row } from './rows';
 
 const MIN_WORD_ROW_COUNT = 3;
 const WORD_CODE = /^[A-Za-z]{3,}(?:[ -][A-Za-z]{3,}){1,7}(?:[ -]\d{1,4})?$/;
-const DIGIT_CODE = /\d{5}|\d\D/;
 const WORD_SEPARATOR = /[ -]/;
 
 /** Returns the number of words of a row such as `Arrow Hat Bamboo`, or 0 for any other row. */
@@ -24,19 +24,8 @@ function countCodeWords(row: Row | null): number {
   return isProse ? 0 : words.length;
 }
 
-/** Recovers word-based codes: consecutive rows with one word count, in text that has no other codes. */
-export function recoverWordRows(
-  candidates: Candidate[],
-  tokenLines: Token[][],
-): Candidate[] {
-  // Most text has a code with digits, which settles the question without reading the rows.
-  if (
-    candidates.some(
-      ({ kind, value }) => kind === 'code' && DIGIT_CODE.test(value),
-    )
-  ) {
-    return candidates;
-  }
+/** Returns the longest run of consecutive rows that have the same number of words. */
+function findLongestRun(tokenLines: Token[][]): Row[] {
   let longestRun: Row[] = [];
   let run: Row[] = [];
   let runWordCount = 0;
@@ -52,6 +41,15 @@ export function recoverWordRows(
       longestRun = run.length > longestRun.length ? run : longestRun;
     }
   });
+  return longestRun;
+}
+
+/** Recovers codes that consist of words, if the text has no other codes. */
+export function recoverWordRows(
+  candidates: Candidate[],
+  tokenLines: Token[][],
+): Candidate[] {
+  const longestRun = findLongestRun(tokenLines);
   const lineIndexes = new Set(longestRun.map(({ lineIndex }) => lineIndex));
   const hasOtherCodes = candidates.some(
     ({ kind, position, lineIndex }) =>
@@ -63,6 +61,6 @@ export function recoverWordRows(
   }
   return replaceLines(
     candidates,
-    longestRun.map((row) => createRowCandidate(row, row.texts, true)),
+    longestRun.map((row) => createRowCode(row, row.texts)),
   );
 }
