@@ -1,4 +1,4 @@
-/** Every printed text that is not the user's. No member receives user text. */
+/** The translated text of the printout. No method receives a name, account label or code. */
 export interface PdfLabels {
   appName: string;
   title: string;

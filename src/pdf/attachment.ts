@@ -99,7 +99,7 @@ export function encodeAttachment(vaultExport: VaultExport): Uint8Array {
   );
 }
 
-export type DecodedAttachment =
+type DecodedAttachment =
   | { status: 'success'; vaultExport: VaultExport }
   | { status: 'notExport' | 'newerFormat' };
 

@@ -11,7 +11,7 @@ import { createProgressReporter, yieldToUi } from './progress';
 import { encryptDocument } from './security/encryptDocument';
 import { loadTypesetter } from './text/loadTypesetter';
 
-/** Leaves room for the dictionaries and cross-reference table of the largest vault. */
+/** Reserves 4 MB for the dictionaries and cross-reference table of the largest vault. */
 const MAX_STREAM_BYTES = MAX_RESTORE_FILE_BYTES - 4 * 1024 * 1024;
 const WRITTEN_OBJECTS_PER_YIELD = 100;
 

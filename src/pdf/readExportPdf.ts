@@ -17,7 +17,7 @@ import { decryptData, unwrapFileKey } from './security/securityHandler';
 export type PdfReadFailure =
   'wrongPassword' | 'notPdf' | 'notExport' | 'damaged' | 'newerFormat';
 
-export type PdfReadResult =
+type PdfReadResult =
   { status: 'success'; vaultExport: VaultExport } | { status: PdfReadFailure };
 
 type ParsedFile =

@@ -22,7 +22,7 @@ async function deflateBytes(
 
 /**
  * Deflates streams, in object order, until all of them together take at most
- * `maxByteCount`. Without a JIT, deflating costs several times the rest of an
+ * `maxByteCount`. Without a JIT, deflating is the slowest step of an
  * export, so a document that is already small enough stays uncompressed.
  */
 export async function compressStreams(

@@ -15,7 +15,7 @@ import { PdfFileReader } from './PdfFileReader';
 
 const MAX_ATTACHMENT_COUNT = 8;
 
-export interface EncryptedAttachment {
+interface EncryptedAttachment {
   encryptedName: Uint8Array;
   encryptedContents: Uint8Array;
   isCompressed: boolean;

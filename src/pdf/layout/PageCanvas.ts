@@ -17,7 +17,7 @@ export interface Rectangle {
   radius?: number;
 }
 
-export type Point = [x: number, y: number];
+type Point = [x: number, y: number];
 
 interface TextRun {
   font: PdfFont;

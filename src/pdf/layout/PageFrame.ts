@@ -39,7 +39,7 @@ function formatIsoDate(timestamp: number): string {
     .join('-');
 }
 
-/** Draws what surrounds the cards: the title block, running header and footer. */
+/** Draws the parts of a page outside the cards: the title block, running header and footer. */
 export class PageFrame {
   readonly firstPageTop: number;
   private readonly warningLines: Glyph[][];
@@ -95,7 +95,7 @@ export class PageFrame {
       FOOTER_TOP,
       caption,
     );
-    this.drawRightLabel(
+    this.drawRightAlignedLabel(
       canvas,
       this.labels.formatPageNumber(pageNumber, pageCount),
       FOOTER_TOP,
@@ -115,8 +115,13 @@ export class PageFrame {
       PAGE_MARGIN + brand.lineHeight,
       title,
     );
-    this.drawRightLabel(canvas, this.exportDate, PAGE_MARGIN + 10, strong);
-    this.drawRightLabel(
+    this.drawRightAlignedLabel(
+      canvas,
+      this.exportDate,
+      PAGE_MARGIN + 10,
+      strong,
+    );
+    this.drawRightAlignedLabel(
       canvas,
       this.summary,
       PAGE_MARGIN + 10 + strong.lineHeight,
@@ -162,7 +167,7 @@ export class PageFrame {
       textTop,
       secondary,
     );
-    this.drawRightLabel(canvas, this.exportDate, textTop, secondary);
+    this.drawRightAlignedLabel(canvas, this.exportDate, textTop, secondary);
   }
 
   private drawLabel(
@@ -175,7 +180,7 @@ export class PageFrame {
     canvas.drawText(this.shapeText(text, style), x, y, style);
   }
 
-  private drawRightLabel(
+  private drawRightAlignedLabel(
     canvas: PageCanvas,
     text: string,
     y: number,

@@ -14,7 +14,7 @@ const MIN_NUMBER_WIDTH = 11;
 export const LINE_HEIGHT = textStyles.code.lineHeight;
 
 export interface CodeCell {
-  number: Glyph[];
+  numberGlyphs: Glyph[];
   lines: Glyph[][];
   style: TextStyle;
   /** Null for an unused code. */
@@ -56,7 +56,7 @@ export function layOutCodeRows(
     .map((code) => ({
       code,
       style: getCodeStyle(code),
-      number: typesetter.shapeText(
+      numberGlyphs: typesetter.shapeText(
         String(code.listNumber ?? code.position),
         textStyles.codeNumber.weight,
       ),
@@ -71,8 +71,8 @@ export function layOutCodeRows(
 
   const numberWidth = Math.max(
     MIN_NUMBER_WIDTH,
-    ...entries.map(({ number }) =>
-      measureGlyphs(number, textStyles.codeNumber.size),
+    ...entries.map(({ numberGlyphs }) =>
+      measureGlyphs(numberGlyphs, textStyles.codeNumber.size),
     ),
   );
   const codeWidth = Math.max(
@@ -92,8 +92,8 @@ export function layOutCodeRows(
   );
   const columnWidth = (CARD_INNER_WIDTH + COLUMN_GAP) / columnCount;
 
-  const cells = entries.map(({ code, style, number, glyphs }) => ({
-    number,
+  const cells = entries.map(({ code, style, numberGlyphs, glyphs }) => ({
+    numberGlyphs,
     lines: wrapCode(
       glyphs,
       style.size,

@@ -36,14 +36,14 @@ function drawCheckbox(
 
 function drawCodeCell(
   canvas: PageCanvas,
-  { number, lines, style, usedLabel, isReadable }: CodeCell,
+  { numberGlyphs, lines, style, usedLabel, isReadable }: CodeCell,
   numberWidth: number,
   x: number,
   y: number,
 ): void {
   const codeLeft = x + getCodeIndent(numberWidth);
   canvas.drawRightAlignedText(
-    number,
+    numberGlyphs,
     x + numberWidth,
     y,
     textStyles.codeNumber,

@@ -6,7 +6,7 @@ import type { ServiceCard } from './serviceCard';
 /** A split card starts on the next page unless this many rows fit on the current one. */
 const MIN_ROWS_BEFORE_SPLIT = 3;
 
-export interface PositionedCard {
+interface PositionedCard {
   card: ServiceCard;
   y: number;
 }

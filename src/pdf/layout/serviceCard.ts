@@ -22,7 +22,7 @@ export interface ServiceCard {
   /** Added to `subtitleLines` on the later pages of a split card. */
   continuedLine: Glyph[];
   countLine: Glyph[];
-  /** Excludes unreadable codes, which the printout cannot supply. */
+  /** Excludes unreadable codes, since they are not printed. */
   unusedCount: number;
   totalCount: number;
   rows: CodeRow[];

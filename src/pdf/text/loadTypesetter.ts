@@ -4,7 +4,7 @@ import { EmbeddedFont } from './EmbeddedFont';
 import { formatHexCode } from './PdfFont';
 import type { Glyph, PdfFont } from './PdfFont';
 
-/** Characters that leave no ink, or look like U+0020, even if a font maps them. */
+/** Characters that print nothing, or look like U+0020, even if a font maps them. */
 const INVISIBLE_CHARACTER =
   /[^\S ]|[\p{Cc}\p{Co}\p{Default_Ignorable_Code_Point}]/u;
 const IGNORABLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
