@@ -9,11 +9,10 @@ import { createExportPdf } from '../src/pdf/createExportPdf';
 import { createOpenSslCrypto } from '../src/platform/createOpenSslCrypto';
 import { createPdfLabels } from '../src/translations/createPdfLabels';
 import { i18n } from '../src/translations/i18n';
+import { NON_ASCII_TEST_PDF_PASSWORD, TEST_PDF_PASSWORD } from './credentials';
 import { createFileFontLoader } from './fakes/createFileFontLoader';
 
 const FIXTURE_PATH = 'test/fixtures/export-v1.pdf';
-const FIXTURE_PASSWORD = 'TestPass9';
-const NON_ASCII_PASSWORD = 'pässwörd-пароль-密码';
 /** Together these use every font and the placeholder. */
 const SERVICE_NAMES = [
   'Example Mail',
@@ -27,7 +26,7 @@ const SERVICE_NAMES = [
 function createService(name: string): ExportedService {
   return {
     name,
-    accountLabel: 'sam@example.com',
+    accountLabel: 'me@example.com',
     notes: null,
     hasUnreadableDetails: false,
     lowThreshold: null,
@@ -55,7 +54,7 @@ async function checkFreshExport(): Promise<void> {
       lowThreshold: 3,
       services: SERVICE_NAMES.map(createService),
     },
-    password: NON_ASCII_PASSWORD,
+    password: NON_ASCII_TEST_PDF_PASSWORD,
     labels: createPdfLabels(i18n.t),
     crypto: createOpenSslCrypto(nodeCrypto),
     fontLoader: createFileFontLoader(),
@@ -66,12 +65,12 @@ async function checkFreshExport(): Promise<void> {
   try {
     const path = join(outputDirectory, 'export.pdf');
     await writeFile(path, bytes);
-    checkFile(path, NON_ASCII_PASSWORD);
+    checkFile(path, NON_ASCII_TEST_PDF_PASSWORD);
   } finally {
     await rm(outputDirectory, { recursive: true });
   }
 }
 
-checkFile(FIXTURE_PATH, FIXTURE_PASSWORD);
+checkFile(FIXTURE_PATH, TEST_PDF_PASSWORD);
 // An unhandled rejection exits with a non-zero status.
 void checkFreshExport();

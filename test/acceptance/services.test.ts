@@ -12,7 +12,7 @@ import {
   pressCodeButton,
   submitPin,
 } from '../support/appActions';
-import { createCodes, createTestPlatform } from '../support/appPlatform';
+import { createCodeValues } from '../support/appPlatform';
 import {
   getAlerts,
   getHeadings,
@@ -21,6 +21,7 @@ import {
   getMountedText,
   getServiceRowLabels,
 } from '../support/appQueries';
+import { createTestPlatform } from '../support/createTestPlatform';
 
 test('check 1: a fresh install shows Onboarding, then the empty list once the PIN is set', async () => {
   await launchApp(await createTestPlatform());
@@ -36,7 +37,7 @@ test('check 1: a fresh install shows Onboarding, then the empty list once the PI
 
 test('check 2: a service added with 10 pasted codes shows 10 of 10, all masked', async () => {
   const { clipboard } = await launchToAddForm();
-  clipboard.setText(createCodes(10).join('\n'));
+  clipboard.setText(createCodeValues(10).join('\n'));
 
   await fillField('Service name', 'Example Mail');
   await press('Paste');
@@ -65,7 +66,7 @@ test('check 3: a repeated code blocks Save and its row is highlighted', async ()
 });
 
 test('check 4: reaching the threshold turns the badge amber and notifies once', async () => {
-  const { notifier } = await launchToDetail({ codes: createCodes(4) });
+  const { notifier } = await launchToDetail({ codes: createCodeValues(4) });
 
   await pressCodeButton('Mark used', 1);
 
@@ -98,7 +99,7 @@ test('check 11: deleting a service by its name removes it and its codes', async 
   const { database } = await launchToList({
     services: [
       { name: 'Example Mail' },
-      { name: 'Git Host', codes: createCodes(4) },
+      { name: 'Git Host', codes: createCodeValues(4) },
     ],
   });
   await openService('Example Mail');

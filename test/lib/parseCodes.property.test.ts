@@ -25,7 +25,7 @@ const HEADERS = [
   '',
   'Backup codes',
   'Each of these 10 codes works once.\n',
-  'Codes de secours (ann7@example.org)',
+  'Codes de secours (user7@example.org)',
   '予備のコード',
 ];
 const FOOTERS = [

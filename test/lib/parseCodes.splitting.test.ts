@@ -1,7 +1,7 @@
-import { testValues } from './testValues';
+import { testParsedValues } from './testParsedValues';
 
 describe('characters', () => {
-  testValues([
+  testParsedValues([
     [
       'splits at every kind of line break',
       '1357\r2468\r\n9753\u20288642',
@@ -22,7 +22,7 @@ describe('characters', () => {
 });
 
 describe('splitting', () => {
-  testValues([
+  testParsedValues([
     [
       'joins groups of up to five characters',
       '4821 9034 7712 6501',

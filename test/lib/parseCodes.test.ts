@@ -1,8 +1,8 @@
 import { parseCodes } from '../../src/lib/parseCodes';
-import { testValues } from './testValues';
+import { testParsedValues } from './testParsedValues';
 
 describe('text around codes', () => {
-  testValues([
+  testParsedValues([
     [
       'skips headings and buttons',
       'Dropbox\nk3m9p2x7\nq8w4z6t1\nr5y7u3i9\nDownload',
@@ -15,7 +15,7 @@ describe('text around codes', () => {
     ],
     [
       'skips addresses',
-      'ann7@example.org\nhttps://example.org/2fa\n+44 20 7946 0000\n13572468',
+      'user7@example.org\nhttps://example.org/2fa\n+44 20 7946 0000\n13572468',
       ['13572468'],
     ],
     [
@@ -35,7 +35,7 @@ describe('text around codes', () => {
     ],
     [
       'skips a value that repeats on every row',
-      'ann77,135724\nann77,975386\nann77,112233',
+      'usr77,135724\nusr77,975386\nusr77,112233',
       ['135724', '975386', '112233'],
     ],
     [
@@ -64,7 +64,7 @@ describe('text around codes', () => {
 });
 
 describe('entries that are kept', () => {
-  testValues([
+  testParsedValues([
     ['keeps a duplicate', '135724\n135724', ['135724', '135724']],
     [
       'keeps a row of another pattern',

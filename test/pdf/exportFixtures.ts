@@ -1,5 +1,6 @@
 import * as nodeCrypto from 'node:crypto';
 import { PDFDocument, PDFWriter } from 'pdf-lib';
+import { TEST_PDF_PASSWORD } from '../../dev/credentials';
 import { createFileFontLoader } from '../../dev/fakes/createFileFontLoader';
 import type {
   ExportedCode,
@@ -13,7 +14,6 @@ import { createOpenSslCrypto } from '../../src/platform/createOpenSslCrypto';
 import { createPdfLabels } from '../../src/translations/createPdfLabels';
 import { i18n } from '../../src/translations/i18n';
 
-export const PASSWORD = 'TestPass9';
 export const crypto = createOpenSslCrypto(nodeCrypto);
 export const fontLoader = createFileFontLoader();
 export const labels = createPdfLabels(i18n.t);
@@ -67,7 +67,7 @@ export function createPdf(
 ): Promise<Uint8Array> {
   return createExportPdf({
     vaultExport: createVaultExport(),
-    password: PASSWORD,
+    password: TEST_PDF_PASSWORD,
     labels,
     crypto,
     fontLoader,
@@ -86,8 +86,20 @@ export async function createEncryptedPdf(
     await document.attach(Buffer.from(contents), fileName);
   }
   await document.flush();
-  await encryptDocument(document.context, PASSWORD, crypto, () =>
+  await encryptDocument(document.context, TEST_PDF_PASSWORD, crypto, () =>
     Promise.resolve(),
   );
   return PDFWriter.forContext(document.context, Infinity).serializeToBuffer();
+}
+
+/** Creates a PDF whose export attachment has `properties` and the right `format`. */
+export function createPdfWithAttachment(
+  properties: object,
+): Promise<Uint8Array> {
+  return createEncryptedPdf({
+    'sparekey-export.json': JSON.stringify({
+      format: 'sparekey-export',
+      ...properties,
+    }),
+  });
 }

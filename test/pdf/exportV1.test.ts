@@ -1,12 +1,13 @@
-// The fixture stands for files that users already hold. Never regenerate it.
+// The fixture represents files that users already hold. Never regenerate it.
 import { readFileSync } from 'node:fs';
+import { TEST_PDF_PASSWORD } from '../../dev/credentials';
 import { readExportPdf } from '../../src/pdf/readExportPdf';
 import { crypto } from './exportFixtures';
 
 test('restores a version 1 export', async () => {
   const bytes = readFileSync('test/fixtures/export-v1.pdf');
 
-  expect(await readExportPdf(bytes, 'TestPass9', crypto)).toEqual({
+  expect(await readExportPdf(bytes, TEST_PDF_PASSWORD, crypto)).toEqual({
     status: 'success',
     vaultExport: {
       exportedAt: 1799496000000,
@@ -14,7 +15,7 @@ test('restores a version 1 export', async () => {
       services: [
         {
           name: 'Example Mail',
-          accountLabel: 'sam@example.com',
+          accountLabel: 'me@example.com',
           notes: 'Personal\nRecovery phone ends in 42',
           hasUnreadableDetails: false,
           lowThreshold: null,

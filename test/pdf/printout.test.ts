@@ -1,3 +1,4 @@
+import { TEST_PDF_PASSWORD } from '../../dev/credentials';
 import type { ExportedService } from '../../src/lib/vaultExport';
 import { readPdfContents, readPdfText } from '../support/readPdfText';
 import {
@@ -7,12 +8,11 @@ import {
   createService,
   createVaultExport,
   labels,
-  PASSWORD,
 } from './exportFixtures';
 
 async function printPages(services: ExportedService[]): Promise<string[]> {
   const bytes = await createPdf({ vaultExport: createVaultExport(services) });
-  return (await readPdfContents(bytes, PASSWORD)).pages;
+  return (await readPdfContents(bytes, TEST_PDF_PASSWORD)).pages;
 }
 
 async function printService(
@@ -26,7 +26,7 @@ test('prints the title, date, totals and page number', async () => {
     labels: { ...labels, formatDate: () => '9 January 2027' },
   });
 
-  const text = await readPdfText(bytes, PASSWORD);
+  const text = await readPdfText(bytes, TEST_PDF_PASSWORD);
 
   expect(text).toContain('Backup codes');
   expect(text).toContain('Exported 9 January 2027');
@@ -39,16 +39,18 @@ test('prints an ISO date when the fonts lack the script of the locale', async ()
     labels: { ...labels, formatDate: () => '٩ يناير ٢٠٢٧' },
   });
 
-  expect(await readPdfText(bytes, PASSWORD)).toContain('Exported 2027-01-09');
+  expect(await readPdfText(bytes, TEST_PDF_PASSWORD)).toContain(
+    'Exported 2027-01-09',
+  );
 });
 
 test('prints the name and account but not the notes', async () => {
   const text = await printService({
-    accountLabel: 'sam@example.com',
+    accountLabel: 'me@example.com',
     notes: 'In the safe',
   });
 
-  expect(text).toContain('Example Mail\nsam@example.com');
+  expect(text).toContain('Example Mail\nme@example.com');
   expect(text).not.toContain('In the safe');
 });
 

@@ -1,4 +1,5 @@
 import { PDFDocument } from 'pdf-lib';
+import { TEST_PDF_PASSWORD } from '../../dev/credentials';
 import { MAX_RESTORE_FILE_BYTES } from '../../src/lib/limits';
 import { MAX_ATTACHMENT_BYTES } from '../../src/pdf/attachment';
 import { inspectExportPdf, readExportPdf } from '../../src/pdf/readExportPdf';
@@ -7,7 +8,6 @@ import {
   createPdf,
   createVaultExport,
   crypto,
-  PASSWORD,
 } from './exportFixtures';
 
 const VALID_JSON = JSON.stringify({
@@ -35,7 +35,7 @@ function createRepeatingFile(prefix: string, pattern: string): Uint8Array {
 }
 
 async function readStatus(bytes: Uint8Array): Promise<string> {
-  return (await readExportPdf(bytes, PASSWORD, crypto)).status;
+  return (await readExportPdf(bytes, TEST_PDF_PASSWORD, crypto)).status;
 }
 
 test('recognises an export without its password', async () => {
@@ -125,7 +125,7 @@ test('finds a compressed attachment among others', async () => {
     'sparekey-export.json': VALID_JSON,
   });
 
-  expect(await readExportPdf(bytes, PASSWORD, crypto)).toEqual({
+  expect(await readExportPdf(bytes, TEST_PDF_PASSWORD, crypto)).toEqual({
     status: 'success',
     vaultExport: createVaultExport(),
   });

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { TEST_PDF_PASSWORD } from '../../dev/credentials';
 import { MAX_RESTORE_FILE_BYTES } from '../../src/lib/limits';
 import type {
   ExportedCode,
@@ -13,7 +14,6 @@ import {
   createService,
   createVaultExport,
   crypto,
-  PASSWORD,
 } from './exportFixtures';
 
 /** Any UTF-16 unit, so that control characters and lone surrogates occur. */
@@ -67,7 +67,7 @@ test('reads back exactly what was exported', async () => {
     fc.asyncProperty(vaultExportArbitrary, async (vaultExport) => {
       const bytes = await createPdf({ vaultExport });
 
-      expect(await readExportPdf(bytes, PASSWORD, crypto)).toEqual({
+      expect(await readExportPdf(bytes, TEST_PDF_PASSWORD, crypto)).toEqual({
         status: 'success',
         vaultExport,
       });
@@ -92,7 +92,7 @@ test('reads back the largest vault, from a file within the restore limit', async
   const bytes = await createPdf({ vaultExport });
 
   expect(bytes.length).toBeLessThan(MAX_RESTORE_FILE_BYTES);
-  expect(await readExportPdf(bytes, PASSWORD, crypto)).toEqual({
+  expect(await readExportPdf(bytes, TEST_PDF_PASSWORD, crypto)).toEqual({
     status: 'success',
     vaultExport,
   });
@@ -105,7 +105,7 @@ test('pdf.js extracts the versioned attachment', async () => {
 
   const { attachments } = await readPdfContents(
     await createPdf({ vaultExport }),
-    PASSWORD,
+    TEST_PDF_PASSWORD,
   );
 
   expect(JSON.parse(attachments['sparekey-export.json'])).toEqual({

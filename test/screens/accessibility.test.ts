@@ -15,7 +15,6 @@ import {
   submitWrongPins,
 } from '../support/appActions';
 import { getAnnouncements } from '../support/appEnvironment';
-import { createTestPlatform } from '../support/appPlatform';
 import {
   getButton,
   getHostElements,
@@ -24,6 +23,7 @@ import {
   getMountedText,
   getText,
 } from '../support/appQueries';
+import { createTestPlatform } from '../support/createTestPlatform';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

@@ -10,6 +10,7 @@ import {
   fillPdfPassword,
   launchToList,
   lockByTimeout,
+  pauseNextAppCall,
   press,
   unlockWithPin,
   waitForPdfTask,
@@ -25,7 +26,6 @@ import {
   getLabels,
   queryControls,
 } from '../support/appQueries';
-import { blockNextCall } from '../support/blockNextCall';
 import { readPdfText } from '../support/readPdfText';
 
 const SEED = { services: [{ name: 'Example Mail' }, { name: 'Git Host' }] };
@@ -152,7 +152,7 @@ describe('exporting', () => {
 
   test('completes and records the save when the app locks during the dialog', async () => {
     const platform = await launchToExport();
-    const closeDialog = blockNextCall(platform.pdfExporter, 'savePdf');
+    const closeDialog = pauseNextAppCall(platform.pdfExporter, 'savePdf');
     await exportPdf();
 
     await lockByTimeout(platform);

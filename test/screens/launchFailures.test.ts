@@ -11,7 +11,7 @@ import {
   unlockWithPin,
 } from '../support/appActions';
 import { takeConsoleCalls } from '../support/appEnvironment';
-import { createSeededPlatform, executeSql } from '../support/appPlatform';
+import { createSeededPlatform } from '../support/appPlatform';
 import {
   getAlerts,
   getHeadings,
@@ -19,6 +19,7 @@ import {
   getMountedText,
   getServiceRowLabels,
 } from '../support/appQueries';
+import { runSql } from '../support/vaultDatabase';
 
 const SEED = { services: [{ name: 'Example Mail' }] };
 const SERVICE_ROWS = ['Example Mail, 5 of 5 remaining, OK'];
@@ -151,11 +152,11 @@ describe('a corrupt database', () => {
 
   test('is reported after unlock when the services cannot be read', async () => {
     const platform = await launchToLockScreen(SEED);
-    await executeSql(platform, 'ALTER TABLE codes RENAME TO missingCodes');
+    await runSql(platform.database, 'ALTER TABLE codes RENAME TO missingCodes');
     await unlockWithPin();
     expect(getHeadings()).toEqual(['Can’t read the vault']);
 
-    await executeSql(platform, 'ALTER TABLE missingCodes RENAME TO codes');
+    await runSql(platform.database, 'ALTER TABLE missingCodes RENAME TO codes');
     await press('Retry');
 
     expect(getServiceRowLabels()).toEqual(SERVICE_ROWS);
@@ -164,7 +165,7 @@ describe('a corrupt database', () => {
 
 test('a database from a newer version asks for an update and cannot be erased', async () => {
   const platform = await createSeededPlatform(SEED);
-  await executeSql(platform, 'UPDATE settings SET schemaVersion = 99');
+  await runSql(platform.database, 'UPDATE settings SET schemaVersion = 99');
 
   await launchApp(platform);
 
@@ -176,7 +177,10 @@ describe('an error while rendering', () => {
   /** A date beyond the range of `Date` makes the Export screen throw. */
   async function launchAndCrash() {
     const platform = await createSeededPlatform(SEED);
-    await executeSql(platform, 'UPDATE settings SET lastExportedAt = 9e15');
+    await runSql(
+      platform.database,
+      'UPDATE settings SET lastExportedAt = 9e15',
+    );
     await launchApp(platform);
     await unlockWithPin();
     await openService('Example Mail');

@@ -8,6 +8,7 @@ import {
   launchToList,
   launchToLockScreen,
   lockByTimeout,
+  pauseNextAppCall,
   press,
   pressAndroidBack,
   setLifecycleState,
@@ -15,7 +16,7 @@ import {
   unlockWithPin,
 } from '../support/appActions';
 import { getAnnouncements } from '../support/appEnvironment';
-import { createSeededPlatform } from '../support/appPlatform';
+import { createCodeValues, createSeededPlatform } from '../support/appPlatform';
 import {
   getHeadings,
   getLabels,
@@ -23,7 +24,6 @@ import {
   getMountedText,
   getServiceRowLabels,
 } from '../support/appQueries';
-import { blockNextCall } from '../support/blockNextCall';
 
 const SEED = { services: [{ name: 'Example Mail' }] };
 const LOCK_HEADINGS = ['Enter your PIN'];
@@ -136,6 +136,22 @@ describe('while locked', () => {
     );
   });
 
+  // The app has no tap handler, so a tap only brings it to the foreground.
+  test('a notification tap reaches no vault content', async () => {
+    const platform = await launchToDetail({ codes: createCodeValues(4) });
+    await press('Use next code');
+    expect(platform.notifier.messages).toEqual([
+      'A service has 3 backup codes left',
+    ]);
+    await setLifecycleState(platform, 'background');
+    platform.clock.advanceTime(61_000);
+
+    await setLifecycleState(platform, 'active');
+
+    expect(getHeadings()).toEqual(LOCK_HEADINGS);
+    expect(getMountedText()).not.toMatch(/Example Mail|code-100/);
+  });
+
   test('Android Back reaches no vault screen', async () => {
     const platform = await launchToDetail();
     await lockByTimeout(platform);
@@ -172,7 +188,10 @@ test('unlocking returns to the locked screen, with codes masked and Back working
 describe('a lock during a call in flight', () => {
   test('cancels an unlock that outlasts the timeout', async () => {
     const platform = await launchToLockScreen(SEED);
-    const resumeDerivation = blockNextCall(platform.crypto, 'derivePbkdf2Key');
+    const resumeDerivation = pauseNextAppCall(
+      platform.crypto,
+      'derivePbkdf2Key',
+    );
     await unlockWithPin();
 
     await lockByTimeout(platform);
@@ -186,7 +205,7 @@ describe('a lock during a call in flight', () => {
     'drops the result of "%s"',
     async (buttonName) => {
       const platform = await launchToDetail();
-      const resumeQuery = blockNextCall(platform.database, 'query');
+      const resumeQuery = pauseNextAppCall(platform.database, 'query');
       await press(buttonName);
 
       await lockByTimeout(platform);
@@ -201,9 +220,12 @@ describe('a lock during a call in flight', () => {
 
   test('drops a list that was loading, and loads it again after unlock', async () => {
     const platform = await launchToLockScreen(SEED);
-    const resumeDerivation = blockNextCall(platform.crypto, 'derivePbkdf2Key');
+    const resumeDerivation = pauseNextAppCall(
+      platform.crypto,
+      'derivePbkdf2Key',
+    );
     await unlockWithPin();
-    const resumeQuery = blockNextCall(platform.database, 'query');
+    const resumeQuery = pauseNextAppCall(platform.database, 'query');
     await resumeDerivation();
     expect(getLabels('progressbar')).toEqual(['Loading services']);
 

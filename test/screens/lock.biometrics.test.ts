@@ -4,6 +4,7 @@ import {
   advanceTime,
   launchApp,
   openService,
+  pauseNextAppCall,
   press,
   relaunchApp,
   setLifecycleState,
@@ -17,7 +18,6 @@ import {
   getLabels,
   getServiceRowLabels,
 } from '../support/appQueries';
-import { blockNextCall } from '../support/blockNextCall';
 
 const SEED = { services: [{ name: 'Example Mail' }], hasBiometrics: true };
 const SERVICE_ROWS = ['Example Mail, 5 of 5 remaining, OK'];
@@ -44,7 +44,7 @@ describe('the automatic prompt', () => {
     async (state) => {
       const platform = await createSeededPlatform(SEED);
       platform.biometrics.outcome = 'cancelled';
-      const closePrompt = blockNextCall(platform.biometrics, 'readKey');
+      const closePrompt = pauseNextAppCall(platform.biometrics, 'readKey');
       await launchApp(platform);
 
       await setLifecycleState(platform, state);

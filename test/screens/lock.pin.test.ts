@@ -7,6 +7,7 @@ import {
   doublePress,
   launchApp,
   launchToLockScreen,
+  pauseNextAppCall,
   press,
   pressAndroidBack,
   relaunchApp,
@@ -16,7 +17,7 @@ import {
   unlockWithPin,
 } from '../support/appActions';
 import { START_EPOCH_MS } from '../support/appEnvironment';
-import { createSeededPlatform, executeSql } from '../support/appPlatform';
+import { createSeededPlatform } from '../support/appPlatform';
 import {
   getAlerts,
   getButton,
@@ -25,7 +26,7 @@ import {
   getServiceRowLabels,
   getText,
 } from '../support/appQueries';
-import { blockNextCall } from '../support/blockNextCall';
+import { runSql } from '../support/vaultDatabase';
 
 const SEED = { services: [{ name: 'Example Mail' }] };
 const SERVICE_ROWS = ['Example Mail, 5 of 5 remaining, OK'];
@@ -37,7 +38,7 @@ function getCountdown() {
 describe('entering the PIN', () => {
   test('shows a busy state while the PIN is verified', async () => {
     const { crypto } = await launchToLockScreen();
-    blockNextCall(crypto, 'derivePbkdf2Key');
+    pauseNextAppCall(crypto, 'derivePbkdf2Key');
 
     await unlockWithPin();
 
@@ -167,8 +168,8 @@ describe('"Forgot your PIN?"', () => {
 
   test('gives the date of the last export', async () => {
     const platform = await createSeededPlatform();
-    await executeSql(
-      platform,
+    await runSql(
+      platform.database,
       `UPDATE settings SET lastExportedAt = ${START_EPOCH_MS}`,
     );
     await launchApp(platform);

@@ -3,6 +3,7 @@ import { OTHER_TEST_PIN, TEST_PIN } from '../../dev/credentials';
 import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
 import {
   launchApp,
+  pauseNextAppCall,
   press,
   pressAndroidBack,
   relaunchApp,
@@ -10,14 +11,13 @@ import {
   typePin,
   unlockWithPin,
 } from '../support/appActions';
-import { createTestPlatform } from '../support/appPlatform';
 import {
   getAlerts,
   getButton,
   getHeadings,
   getLabels,
 } from '../support/appQueries';
-import { blockNextCall } from '../support/blockNextCall';
+import { createTestPlatform } from '../support/createTestPlatform';
 
 let platform: FakePlatform;
 
@@ -30,18 +30,18 @@ async function launchToPinChoice() {
   await press('Create vault');
 }
 
-async function launchToPinRepeat() {
+async function launchToPinConfirmation() {
   await launchToPinChoice();
   await submitPin(TEST_PIN);
 }
 
 async function createVault() {
-  await launchToPinRepeat();
+  await launchToPinConfirmation();
   await submitPin(TEST_PIN);
 }
 
 test('keeps the splash until the database has been inspected', async () => {
-  const resumeOpen = blockNextCall(platform.database, 'open');
+  const resumeOpen = pauseNextAppCall(platform.database, 'open');
   await launchApp(platform);
 
   expect(screen.getByLabelText('Sparekey')).toBeOnTheScreen();
@@ -77,7 +77,7 @@ describe('choosing a PIN', () => {
   });
 
   test('rejects a different second PIN and clears its digits', async () => {
-    await launchToPinRepeat();
+    await launchToPinConfirmation();
 
     await submitPin(OTHER_TEST_PIN);
 
@@ -88,7 +88,7 @@ describe('choosing a PIN', () => {
   });
 
   test('goes back one step at a time', async () => {
-    await launchToPinRepeat();
+    await launchToPinConfirmation();
     expect(getLabels('progressbar')).toEqual(['Step 2 of 3']);
 
     await press('Back');
@@ -100,7 +100,7 @@ describe('choosing a PIN', () => {
 
 describe('creating the vault', () => {
   test('shows a busy state that Back does not leave', async () => {
-    blockNextCall(platform.crypto, 'derivePbkdf2Key');
+    pauseNextAppCall(platform.crypto, 'derivePbkdf2Key');
     await createVault();
 
     await pressAndroidBack(platform);

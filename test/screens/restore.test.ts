@@ -9,7 +9,7 @@ import {
 import { formatDate } from '../../src/lib/formatDate';
 import {
   createCode,
-  createEncryptedPdf,
+  createPdfWithAttachment,
   createService,
   createVaultExport,
 } from '../pdf/exportFixtures';
@@ -19,12 +19,13 @@ import {
   launchToList,
   lockByTimeout,
   openService,
+  pauseNextAppCall,
   press,
   submitPin,
   unlockWithPin,
   waitForPdfTask,
 } from '../support/appActions';
-import { createTestPlatform, setPickedFile } from '../support/appPlatform';
+import { setPickedFile } from '../support/appPlatform';
 import {
   getAlerts,
   getButton,
@@ -32,12 +33,12 @@ import {
   getServiceRowLabels,
   getText,
 } from '../support/appQueries';
-import { blockNextCall } from '../support/blockNextCall';
+import { createTestPlatform } from '../support/createTestPlatform';
 
 const EXPORT_FILE = readFileSync('test/fixtures/export-v1.pdf');
 const EXPORT_DATE = formatDate(Date.UTC(2027, 0, 9, 12));
 const RESTORED_ROWS = [
-  'Example Mail, sam@example.com, 3 of 4 remaining, Low',
+  'Example Mail, me@example.com, 3 of 4 remaining, Low',
   'Git Host, 2 of 3 remaining, OK',
 ];
 
@@ -49,14 +50,7 @@ async function runWithTimers(task: () => Promise<Uint8Array>) {
 }
 
 function createExportFile(attachment: object) {
-  return runWithTimers(() =>
-    createEncryptedPdf({
-      'sparekey-export.json': JSON.stringify({
-        format: 'sparekey-export',
-        ...attachment,
-      }),
-    }),
-  );
+  return runWithTimers(() => createPdfWithAttachment(attachment));
 }
 
 function createOtherPdf() {
@@ -151,7 +145,7 @@ describe('the summary', () => {
 
   test('shows progress, then the number of restored services', async () => {
     const { database } = await launchToSummary();
-    const resumeWrite = blockNextCall(database, 'executeBatch');
+    const resumeWrite = pauseNextAppCall(database, 'executeBatch');
 
     await press('Restore');
     expect(getButton('Restoring your codes…')).toBeBusy();
@@ -246,7 +240,7 @@ test('reports a wrong password, then accepts the right one', async () => {
 
 test('continues with a file that was picked while the app locked', async () => {
   const platform = await launchToRestore();
-  const closePicker = blockNextCall(platform.filePicker, 'pickFile');
+  const closePicker = pauseNextAppCall(platform.filePicker, 'pickFile');
   await press('Choose PDF');
 
   await lockByTimeout(platform);
@@ -257,7 +251,7 @@ test('continues with a file that was picked while the app locked', async () => {
   expect(getHeadings()).toContain('Enter the PDF’s password');
 });
 
-test('does not hand the picked PDF to the service form', async () => {
+test('does not pass the picked PDF to the service form', async () => {
   await launchToRestore();
   await pickFile();
 

@@ -11,7 +11,7 @@ import {
   waitForDoubleTapGuard,
 } from '../support/appActions';
 import { START_EPOCH_MS } from '../support/appEnvironment';
-import { createCodes } from '../support/appPlatform';
+import { createCodeValues } from '../support/appPlatform';
 import {
   getAlerts,
   getButton,
@@ -149,7 +149,7 @@ describe('marking', () => {
   });
 
   test('succeeds when the notification fails', async () => {
-    const { notifier } = await launchToDetail({ codes: createCodes(4) });
+    const { notifier } = await launchToDetail({ codes: createCodeValues(4) });
     jest
       .spyOn(notifier, 'showNotification')
       .mockRejectedValue(new Error('Denied'));
@@ -215,7 +215,7 @@ describe('"Use next code"', () => {
     expect(getMeterLabel()).toBe('3 of 5 remaining, Low');
   });
 
-  test('gives out no code when the marking fails', async () => {
+  test('provides no code when the marking fails', async () => {
     const { clipboard, database } = await launchToDetail();
     database.failWrite();
 

@@ -9,7 +9,7 @@ import {
   pressCodeButton,
   waitForDoubleTapGuard,
 } from '../support/appActions';
-import { createCodes, damageCode, executeSql } from '../support/appPlatform';
+import { createCodeValues, damageCode } from '../support/appPlatform';
 import {
   getAlerts,
   getButton,
@@ -18,6 +18,7 @@ import {
   getMeterLabel,
   getServiceRowLabels,
 } from '../support/appQueries';
+import { runSql } from '../support/vaultDatabase';
 
 async function openDeleteConfirmation() {
   await press('More actions');
@@ -57,7 +58,7 @@ test('reports codes that cannot be loaded, and Retry recovers', async () => {
 describe('a damaged code', () => {
   async function launchWithDamagedCode() {
     const platform = await launchToList({
-      services: [{ name: 'Example Mail', codes: createCodes(3) }],
+      services: [{ name: 'Example Mail', codes: createCodeValues(3) }],
     });
     await damageCode(platform, 1);
     await openService('Example Mail');
@@ -74,7 +75,7 @@ describe('a damaged code', () => {
     ]);
   });
 
-  test('is passed over by "Use next code"', async () => {
+  test('is skipped by "Use next code"', async () => {
     const { clipboard } = await launchWithDamagedCode();
     await waitForDoubleTapGuard();
 
@@ -96,10 +97,10 @@ describe('a damaged code', () => {
 
 test('a ciphertext copied from another row is unreadable', async () => {
   const platform = await launchToList({
-    services: [{ name: 'Example Mail', codes: createCodes(2) }],
+    services: [{ name: 'Example Mail', codes: createCodeValues(2) }],
   });
-  await executeSql(
-    platform,
+  await runSql(
+    platform.database,
     'UPDATE codes SET value = (SELECT value FROM codes WHERE position = 1)',
   );
 
@@ -116,7 +117,7 @@ describe('deleting a code', () => {
   }
 
   test('keeps the numbers of the others', async () => {
-    await launchToDetail({ codes: createCodes(3) });
+    await launchToDetail({ codes: createCodeValues(3) });
 
     await deleteFirstCode();
 
@@ -127,7 +128,7 @@ describe('deleting a code', () => {
   });
 
   test('leaves the service Empty when it was the last one', async () => {
-    await launchToDetail({ codes: createCodes(1) });
+    await launchToDetail({ codes: createCodeValues(1) });
 
     await deleteFirstCode();
 

@@ -5,7 +5,7 @@ import {
   press,
   selectOption,
 } from '../support/appActions';
-import { createCodes, setPickedFile } from '../support/appPlatform';
+import { createCodeValues, setPickedFile } from '../support/appPlatform';
 import {
   getAlerts,
   getLabels,
@@ -48,7 +48,7 @@ describe('the preview', () => {
   });
 
   test('names the limit at 51 codes', async () => {
-    await launchAndTypeCodes(createCodes(51).join('\n'));
+    await launchAndTypeCodes(createCodeValues(51).join('\n'));
 
     expect(getAlerts()).toEqual([
       'A service holds at most 50 codes, used ones included.',

@@ -5,6 +5,7 @@ import {
   launchToAddForm,
   launchToDetail,
   lockByTimeout,
+  pauseNextAppCall,
   press,
   pressAndroidBack,
   unlockWithPin,
@@ -16,7 +17,6 @@ import {
   getMountedText,
   getServiceRowLabels,
 } from '../support/appQueries';
-import { blockNextCall } from '../support/blockNextCall';
 
 const CODES = '48219034\n77126501';
 
@@ -69,7 +69,7 @@ describe('leaving the form', () => {
   test('starts blank after text arrived during the closing transition', async () => {
     const { clipboard } = await launchAndFillForm();
     clipboard.setText('19382746');
-    const resumePaste = blockNextCall(clipboard, 'readText');
+    const resumePaste = pauseNextAppCall(clipboard, 'readText');
     await press('Paste');
     await press('Back');
     await press('Discard');
@@ -127,7 +127,7 @@ describe('a lock with the form open', () => {
     const platform = await launchAndFillForm();
     setPickedFile(platform, '19382746');
     const readFile = jest.spyOn(platform.filePicker, 'readFile');
-    const closePicker = blockNextCall(platform.filePicker, 'pickFile');
+    const closePicker = pauseNextAppCall(platform.filePicker, 'pickFile');
     await press('Open file');
 
     await lockByTimeout(platform);
@@ -153,7 +153,7 @@ describe('a lock with the form open', () => {
 
   test('returns the form unsaved when it came before the write', async () => {
     const platform = await launchAndFillForm();
-    const resumeQuery = blockNextCall(platform.database, 'query');
+    const resumeQuery = pauseNextAppCall(platform.database, 'query');
     await press('Save');
 
     await lockByTimeout(platform);
@@ -168,7 +168,7 @@ describe('a lock with the form open', () => {
 
   test('keeps the whole service and closes the form when it came during the write', async () => {
     const platform = await launchAndFillForm();
-    const resumeWrite = blockNextCall(platform.database, 'executeBatch');
+    const resumeWrite = pauseNextAppCall(platform.database, 'executeBatch');
     await press('Save');
 
     await lockByTimeout(platform);

@@ -4,6 +4,7 @@ import {
   fillField,
   launchToAddForm,
   launchToDetail,
+  pauseNextAppCall,
   press,
   selectOption,
 } from '../support/appActions';
@@ -13,7 +14,6 @@ import {
   getMeterLabel,
   getServiceRowLabels,
 } from '../support/appQueries';
-import { blockNextCall } from '../support/blockNextCall';
 
 const NEW_CODES = 'next-2001\nnext-2002\nnext-2003\nnext-2004';
 
@@ -78,7 +78,7 @@ describe('adding a service', () => {
 
   test('shows a busy state while saving', async () => {
     const { database } = await launchAndFillForm();
-    blockNextCall(database, 'executeBatch');
+    pauseNextAppCall(database, 'executeBatch');
 
     await press('Save');
 

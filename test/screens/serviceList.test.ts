@@ -13,9 +13,8 @@ import {
 } from '../support/appActions';
 import { START_EPOCH_MS } from '../support/appEnvironment';
 import {
-  createCodes,
+  createCodeValues,
   damageFirstServiceName,
-  executeSql,
 } from '../support/appPlatform';
 import {
   getAlerts,
@@ -23,6 +22,7 @@ import {
   getLabels,
   getServiceRowLabels,
 } from '../support/appQueries';
+import { runSql } from '../support/vaultDatabase';
 
 const SERVICES = [
   { name: 'Git Host', accountLabel: 'build-bot' },
@@ -115,7 +115,7 @@ describe('search', () => {
     await fillField('Search services', 'git');
     await press('Add service');
     await fillField('Service name', 'Example Mail');
-    await fillField('Backup codes', createCodes(5).join('\n'));
+    await fillField('Backup codes', createCodeValues(5).join('\n'));
     await press('Save');
 
     await press('Back');
@@ -169,8 +169,8 @@ describe('a service with a damaged name', () => {
 
 test('names the limit instead of opening the form at 1,000 services', async () => {
   const platform = await launchToLockScreen();
-  await executeSql(
-    platform,
+  await runSql(
+    platform.database,
     `WITH RECURSIVE ids(id) AS (SELECT 1 UNION ALL SELECT id + 1 FROM ids WHERE id < 1000)
      INSERT INTO services (id, name, createdAt, updatedAt) SELECT id, '', 0, 0 FROM ids`,
   );
@@ -188,7 +188,10 @@ describe('the export reminder', () => {
 
   async function launchWithReminder() {
     const platform = await launchToLockScreen({ services: SERVICES });
-    await executeSql(platform, 'UPDATE settings SET isExportReminderDue = 1');
+    await runSql(
+      platform.database,
+      'UPDATE settings SET isExportReminderDue = 1',
+    );
     await unlockWithPin();
     return platform;
   }

@@ -11,7 +11,7 @@ import {
   suspendApp,
   unlockWithPin,
 } from '../support/appActions';
-import { createCodes } from '../support/appPlatform';
+import { createCodeValues } from '../support/appPlatform';
 import {
   getAlerts,
   getControl,
@@ -22,7 +22,9 @@ import {
   getServiceRowLabels,
 } from '../support/appQueries';
 
-const SEED = { services: [{ name: 'Example Mail', codes: createCodes(4) }] };
+const SEED = {
+  services: [{ name: 'Example Mail', codes: createCodeValues(4) }],
+};
 const DENIED_HINT = /^Your phone blocks notifications/;
 
 test.each([

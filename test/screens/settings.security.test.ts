@@ -135,7 +135,7 @@ describe('wiping the vault', () => {
     return platform;
   }
 
-  test('goes no further after a wrong PIN', async () => {
+  test('stops after a wrong PIN', async () => {
     await launchToSettings();
     await press('Wipe vault');
 

@@ -8,7 +8,7 @@ import {
   writeColumn,
 } from '../support/vaultDatabase';
 import {
-  createTestPlatform,
+  createFixedDatePlatform,
   createVaultFixture,
 } from '../support/vaultFixture';
 
@@ -20,7 +20,7 @@ const LATER_MIGRATIONS = [
 
 describe('migrateSchema', () => {
   test('reports an empty database as absent', async () => {
-    const { database } = await createTestPlatform();
+    const { database } = await createFixedDatePlatform();
     await database.open();
 
     expect(await migrateSchema(database)).toBe('absent');

@@ -1,4 +1,4 @@
-import { TEST_PIN } from '../../dev/credentials';
+import { OTHER_TEST_PIN, TEST_PIN } from '../../dev/credentials';
 import {
   changeService,
   deleteService,
@@ -15,18 +15,15 @@ import {
 } from '../../src/store/sessionThunks';
 import { enableBiometrics } from '../../src/store/settingsThunks';
 import { createVaultExport } from '../pdf/exportFixtures';
+import { pauseNextCall } from '../support/pauseNextCall';
 import { readRows } from '../support/vaultDatabase';
 import {
   createCodes,
   createDetails,
-  createTestPlatform,
+  createFixedDatePlatform,
   PROMPT,
-  WRONG_PIN,
 } from '../support/vaultFixture';
-import {
-  interruptAtEachAwait,
-  pauseNextCall,
-} from '../support/vaultInterruptions';
+import { interruptAtEachAwait } from '../support/vaultInterruptions';
 import {
   createLockedStore,
   createUnlockedStore,
@@ -43,7 +40,7 @@ function lockStore({ dispatch }: StoreFixture) {
 
 test('no action or state holds a code, a PIN or key material', async () => {
   const { dispatch, vault, database, actions, states } = await launchStore(
-    await createTestPlatform(),
+    await createFixedDatePlatform(),
   );
   await dispatch(setUpVault(TEST_PIN));
   await dispatch(enableBiometrics(PROMPT));
@@ -53,14 +50,14 @@ test('no action or state holds a code, a PIN or key material', async () => {
   );
   await dispatch(markNextCodeUsed(id));
   dispatch(lockApp('user'));
-  await dispatch(unlockWithPin(WRONG_PIN));
+  await dispatch(unlockWithPin(OTHER_TEST_PIN));
   await dispatch(unlockWithPin(TEST_PIN));
   dispatch(lockApp('user'));
   await dispatch(unlockWithBiometrics(PROMPT));
   await dispatch(deleteService(id));
   const [row] = await readRows(database, 'settings');
   const secrets = [
-    ...['4821 9034', 'code-0001', 'code-0002', TEST_PIN, WRONG_PIN],
+    ...['4821 9034', 'code-0001', 'code-0002', TEST_PIN, OTHER_TEST_PIN],
     ...[row.pinSalt, row.pinHash, row.pinSlot],
     ...[row.deviceSecretHash, row.dataKeyHash, 'BINARY'],
   ];
@@ -136,7 +133,7 @@ test('a PIN unlock suspended in the sensor query past the auto-lock delay ends l
   await dispatch(unlockWithBiometrics(PROMPT));
   const query = pauseNextCall(biometrics, 'getAvailableType');
   const unlocking = dispatch(unlockWithPin(TEST_PIN));
-  await query.reached;
+  await query.called;
 
   clock.advanceTime(60_001);
   query.resume();

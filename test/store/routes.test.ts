@@ -7,7 +7,11 @@ import {
   unlockWithBiometrics,
   unlockWithPin,
 } from '../../src/store/sessionThunks';
-import { createTestPlatform, DRAFT, PROMPT } from '../support/vaultFixture';
+import {
+  createFixedDatePlatform,
+  DRAFT,
+  PROMPT,
+} from '../support/vaultFixture';
 import {
   createLockedStore,
   createUnlockedStore,
@@ -66,7 +70,9 @@ test('the restore screen keeps its picked file', async () => {
 });
 
 test('setup can lead to the restore screen', async () => {
-  const { dispatch, getState } = await launchStore(await createTestPlatform());
+  const { dispatch, getState } = await launchStore(
+    await createFixedDatePlatform(),
+  );
 
   await dispatch(setUpVault(TEST_PIN, 'Restore'));
 

@@ -1,4 +1,4 @@
-import { TEST_PIN } from '../../dev/credentials';
+import { OTHER_TEST_PIN, TEST_PIN } from '../../dev/credentials';
 import {
   launchApp,
   lockApp,
@@ -11,7 +11,7 @@ import {
 } from '../../src/store/sessionThunks';
 import { updatePreferences } from '../../src/store/settingsThunks';
 import { VaultLockedError } from '../../src/vault/errors';
-import { createTestPlatform, PROMPT, WRONG_PIN } from '../support/vaultFixture';
+import { createFixedDatePlatform, PROMPT } from '../support/vaultFixture';
 import {
   createLockedStore,
   createUnlockedStore,
@@ -20,7 +20,7 @@ import {
 
 describe('launch and setup', () => {
   test('a fresh install starts without a vault', async () => {
-    const { getState } = await launchStore(await createTestPlatform());
+    const { getState } = await launchStore(await createFixedDatePlatform());
 
     expect(getState().session.phase).toBe('noVault');
   });
@@ -30,7 +30,7 @@ describe('launch and setup', () => {
     [null, null],
   ] as const)('setup with sensor %s offers %j', async (type, expected) => {
     const { dispatch, getState, biometrics } = await launchStore(
-      await createTestPlatform(),
+      await createFixedDatePlatform(),
     );
     biometrics.availableType = type;
 
@@ -77,7 +77,7 @@ describe('unlock', () => {
     const { dispatch, getState } = await createLockedStore();
     const state = getState();
 
-    await dispatch(unlockWithPin(WRONG_PIN));
+    await dispatch(unlockWithPin(OTHER_TEST_PIN));
 
     expect(getState()).toBe(state);
   });
@@ -141,7 +141,7 @@ describe('lock', () => {
 
   test('onboarding does not lock when idle', async () => {
     const { dispatch, getState } = await launchStore(
-      await createTestPlatform(),
+      await createFixedDatePlatform(),
     );
 
     dispatch(lockIfIdle());

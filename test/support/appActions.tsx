@@ -23,17 +23,34 @@ import {
   getServiceRow,
 } from './appQueries';
 import type { Element } from './appQueries';
+import { pauseNextCall } from './pauseNextCall';
 
 const DOUBLE_TAP_GUARD_MS = 500;
 const PDF_TASK_MS = 1000;
 
-/** Passes time with the app in the foreground, so its timers run. */
+/** Advances time with the app in the foreground, so its timers run. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export function waitForDoubleTapGuard() {
   return advanceTime(DOUBLE_TAP_GUARD_MS);
+}
+
+/** Like `pauseNextCall`. The returned function resumes the call and renders its outcome. */
+export function pauseNextAppCall<Target extends object>(
+  target: Target,
+  methodName: keyof Target,
+) {
+  const { called, resume } = pauseNextCall(target, methodName);
+  let isCalled = false;
+  void called.then(() => (isCalled = true));
+  return async function resumeCall() {
+    if (!isCalled) {
+      throw new Error(`${String(methodName)} was not called`);
+    }
+    await act(async () => resume());
+  };
 }
 
 export async function press(name: string | RegExp, role = 'button') {

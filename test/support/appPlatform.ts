@@ -1,12 +1,12 @@
-import { pbkdf2Sync } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { TEST_PIN } from '../../dev/credentials';
 import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
-import { createNodePlatform } from '../../dev/fakes/createNodePlatform';
 import { launchTestVault } from '../../dev/launchTestVault';
 import type { Preferences } from '../../src/lib/settings';
 import type { Vault } from '../../src/vault/createVault';
 import './appEnvironment';
+import { createTestPlatform } from './createTestPlatform';
+import { runSql } from './vaultDatabase';
+import { createCode, createDetails } from './vaultFixture';
 
 export interface ServiceSeed {
   name: string;
@@ -25,36 +25,17 @@ export interface VaultSeed {
 }
 
 /** Returns `code-1001`, `code-1002` and so on. */
-export function createCodes(count: number) {
+export function createCodeValues(count: number) {
   return Array.from({ length: count }, (_, index) => `code-${1001 + index}`);
-}
-
-/**
- * A phone without a vault. No call waits for real I/O, so `act` alone settles
- * it. PBKDF2 runs one iteration, because no screen depends on its cost.
- */
-export async function createTestPlatform(): Promise<FakePlatform> {
-  const platform = await createNodePlatform();
-  return {
-    ...platform,
-    crypto: {
-      ...platform.crypto,
-      derivePbkdf2Key: async (password, salt) =>
-        pbkdf2Sync(password, salt, 1, 32, 'sha256'),
-    },
-    fontLoader: {
-      readFont: async (name) => readFileSync(`assets/fonts/${name}.ttf`),
-    },
-  };
 }
 
 async function addService(
   vault: Vault,
-  { codes = createCodes(5), usedCount = 0, ...details }: ServiceSeed,
+  { codes = createCodeValues(5), usedCount = 0, ...details }: ServiceSeed,
 ) {
   const { id } = await vault.addService(
-    { accountLabel: null, notes: null, lowThreshold: null, ...details },
-    codes.map((value) => ({ value, listNumber: null, isUsed: false })),
+    createDetails(details),
+    codes.map((value) => createCode(value)),
   );
   for (let index = 0; index < usedCount; index += 1) {
     await vault.markNextCodeUsed(id);
@@ -88,22 +69,18 @@ export async function createSeededPlatform({
   return platform;
 }
 
-export function executeSql({ database }: FakePlatform, sql: string) {
-  return database.executeBatch([{ sql }]);
-}
-
 /** Damages the code at one-based `position` of every service. */
 export function damageCode(platform: FakePlatform, position: number) {
-  return executeSql(
-    platform,
+  return runSql(
+    platform.database,
     `UPDATE codes SET value = 'AAAA' || value WHERE position = ${position}`,
   );
 }
 
 /** Damages the name of the service that was seeded first. */
 export function damageFirstServiceName(platform: FakePlatform) {
-  return executeSql(
-    platform,
+  return runSql(
+    platform.database,
     "UPDATE services SET name = 'AAAA' || name WHERE rowid = 1",
   );
 }

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-export interface PdfContents {
+interface PdfContents {
   pages: string[];
   /** UTF-8 text by file name. */
   attachments: Record<string, string>;

@@ -6,7 +6,7 @@ import type { ExportRequest } from '../../src/vault/backup/exportPdf';
 import type { Vault } from '../../src/vault/createVault';
 import { createEmptyVault, readCodeValues } from './vaultFixture';
 
-/** Stands in for the result of `exportPdf` where the bytes do not matter. */
+/** A stub for the result of `exportPdf` where the bytes do not matter. */
 export const STUB_PDF = {
   bytes: new Uint8Array(),
   fileName: 'Sparekey.pdf',

@@ -1,15 +1,12 @@
-import { pbkdf2Sync } from 'node:crypto';
-import { TEST_PIN } from '../../dev/credentials';
+import { OTHER_TEST_PIN, TEST_PIN } from '../../dev/credentials';
 import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
-import { createNodePlatform } from '../../dev/fakes/createNodePlatform';
 import { launchTestVault } from '../../dev/launchTestVault';
 import type { ParsedCode } from '../../src/lib/parseCodes';
 import type { ServiceDetails } from '../../src/lib/service';
 import type { ServiceDraft } from '../../src/lib/serviceDraft';
 import type { Vault } from '../../src/vault/createVault';
+import { createTestPlatform } from './createTestPlatform';
 
-export const WRONG_PIN = [...TEST_PIN].reverse().join('');
-export const NEW_PIN = TEST_PIN.repeat(2);
 export const PROMPT = { title: 'Unlock', cancelLabel: 'Use PIN' };
 
 export const DRAFT: ServiceDraft = {
@@ -20,17 +17,10 @@ export const DRAFT: ServiceDraft = {
   codes: { text: 'draft-0001', splitMode: 'auto', inclusionOverrides: {} },
 };
 
-/**
- * The clock stands still at epoch 1,800,000,000,000 and uptime 3,600,000 ms.
- * PBKDF2 runs one iteration and resolves in a microtask; test/vault/keys/
- * covers the real derivation.
- */
-export async function createTestPlatform() {
+/** The clock is fixed at epoch 1,800,000,000,000 and uptime 3,600,000 ms. */
+export function createFixedDatePlatform() {
   jest.spyOn(Date, 'now').mockReturnValue(1_800_000_000_000);
-  const platform = await createNodePlatform();
-  platform.crypto.derivePbkdf2Key = async (password, salt) =>
-    Uint8Array.from(pbkdf2Sync(password, salt, 1, 32, 'sha256'));
-  return platform;
+  return createTestPlatform();
 }
 
 export function createDetails(overrides: Partial<ServiceDetails> = {}) {
@@ -55,7 +45,7 @@ export function createCodes(count: number, prefix = 'code') {
 }
 
 export async function createEmptyVault() {
-  const platform = await createTestPlatform();
+  const platform = await createFixedDatePlatform();
   const vault = await launchTestVault(platform);
   await vault.setUpVault(TEST_PIN);
   return { ...platform, platform, vault };
@@ -109,7 +99,7 @@ export async function relaunchAndUnlock(platform: FakePlatform) {
 
 export async function enterWrongPin(vault: Vault, attemptCount: number) {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
-    await vault.unlockWithPin(WRONG_PIN);
+    await vault.unlockWithPin(OTHER_TEST_PIN);
   }
 }
 

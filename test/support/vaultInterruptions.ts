@@ -1,24 +1,7 @@
 import type { FakePlatform } from '../../dev/fakes/createFakePlatform';
-import { createTestPlatform } from './vaultFixture';
+import { createFixedDatePlatform } from './vaultFixture';
 
 type AsyncMethods = Record<string, (...args: unknown[]) => Promise<unknown>>;
-
-/** Makes the next call of `target[method]` wait for `resume` before it runs. */
-export function pauseNextCall(target: object, method: string) {
-  const methods = target as AsyncMethods;
-  const original = methods[method];
-  let resume!: () => void;
-  const resumed = new Promise<void>((resolve) => (resume = resolve));
-  const reached = new Promise<void>((resolve) => {
-    methods[method] = async (...args) => {
-      methods[method] = original;
-      resolve();
-      await resumed;
-      return original.apply(target, args);
-    };
-  });
-  return { reached, resume };
-}
 
 /**
  * Calls `interrupt` 0, 1, 2 and more microtasks after `start`, each time on a
@@ -83,7 +66,7 @@ export async function recordCrashStates(
 
   return Promise.all(
     states.map(async ({ fileBytes, deviceSecret, biometricKey }) => {
-      const copy = await createTestPlatform();
+      const copy = await createFixedDatePlatform();
       copy.database.setFileBytes(fileBytes);
       copy.keyStore.deviceSecret = deviceSecret;
       copy.biometrics.key = biometricKey;

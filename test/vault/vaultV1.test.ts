@@ -1,4 +1,4 @@
-// The fixture stands for vaults that users already hold. Never regenerate it.
+// The fixture represents vaults that users already hold. Never regenerate it.
 import { readFileSync } from 'node:fs';
 import { TEST_PIN } from '../../dev/credentials';
 import { createNodePlatform } from '../../dev/fakes/createNodePlatform';

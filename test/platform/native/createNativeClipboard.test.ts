@@ -18,7 +18,7 @@ const clipboard = createNativeClipboard();
 
 beforeEach(() => jest.clearAllMocks());
 
-test('hands the clear delay to the native timer', async () => {
+test('passes the clear delay to the native timer', async () => {
   await clipboard.copySensitiveText('1234 5678', 20_000);
 
   expect(NativeSensitiveClipboard.copyText).toHaveBeenCalledWith(

@@ -1,11 +1,10 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import { OTHER_TEST_PIN, TEST_PIN } from '../../../dev/credentials';
 import { DISK_FULL_ERROR, IO_ERROR } from '../../../dev/fakes/FakeDatabase';
 import {
   createLockedVault,
   createVaultFixture,
   enterWrongPin,
   PROMPT,
-  WRONG_PIN,
 } from '../../support/vaultFixture';
 
 const NO_FAILURES = {
@@ -17,7 +16,7 @@ const NO_FAILURES = {
 test('a wrong PIN reports the remaining attempts', async () => {
   const { vault } = await createLockedVault();
 
-  expect(await vault.unlockWithPin(WRONG_PIN)).toEqual({
+  expect(await vault.unlockWithPin(OTHER_TEST_PIN)).toEqual({
     status: 'wrongPin',
     attempts: {
       hasFailedAttempts: true,
@@ -32,7 +31,7 @@ test('the lockout starts at the fifth failure and doubles up to 30 minutes', asy
   const lockoutSeconds = [];
 
   for (let attempt = 0; attempt < 12; attempt += 1) {
-    await vault.unlockWithPin(WRONG_PIN);
+    await vault.unlockWithPin(OTHER_TEST_PIN);
     const { lockoutEndMs } = (await vault.getLockStatus()).attempts;
     const durationMs = lockoutEndMs ? lockoutEndMs - clock.getMonotonicMs() : 0;
     lockoutSeconds.push(durationMs / 1000);
@@ -61,14 +60,14 @@ test('an attempt during the lockout does not extend it', async () => {
   await enterWrongPin(vault, 5);
   clock.advanceTime(10_000);
 
-  await vault.unlockWithPin(WRONG_PIN);
+  await vault.unlockWithPin(OTHER_TEST_PIN);
 
   expect((await vault.getLockStatus()).attempts.lockoutEndMs).toBe(3_630_000);
 });
 
-test('concurrent attempts cannot outrun the lockout', async () => {
+test('concurrent attempts cannot bypass the lockout', async () => {
   const { vault } = await createLockedVault();
-  const pins = [...Array(5).fill(WRONG_PIN), TEST_PIN];
+  const pins = [...Array(5).fill(OTHER_TEST_PIN), TEST_PIN];
 
   const results = await Promise.all(pins.map(vault.unlockWithPin));
 
@@ -108,8 +107,8 @@ test('a failed biometric prompt does not end the lockout', async () => {
 
 test('PIN confirmations and unlocks share one counter', async () => {
   const { vault } = await createVaultFixture();
-  await vault.verifyPin(WRONG_PIN);
-  await vault.verifyPin(WRONG_PIN);
+  await vault.verifyPin(OTHER_TEST_PIN);
+  await vault.verifyPin(OTHER_TEST_PIN);
   vault.lockVault();
 
   await enterWrongPin(vault, 3);
@@ -119,7 +118,7 @@ test('PIN confirmations and unlocks share one counter', async () => {
 
 test('the lockout also applies to a PIN confirmation', async () => {
   const { vault } = await createVaultFixture();
-  await Promise.all(Array(5).fill(WRONG_PIN).map(vault.verifyPin));
+  await Promise.all(Array(5).fill(OTHER_TEST_PIN).map(vault.verifyPin));
 
   expect((await vault.verifyPin(TEST_PIN)).status).toBe('lockedOut');
 });

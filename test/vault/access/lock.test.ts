@@ -1,4 +1,8 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import {
+  LONG_TEST_PIN,
+  OTHER_TEST_PIN,
+  TEST_PIN,
+} from '../../../dev/credentials';
 import { VaultLockedError } from '../../../src/vault/errors';
 import { exportVault } from '../../support/vaultBackup';
 import {
@@ -6,9 +10,7 @@ import {
   createDetails,
   createLockedVault,
   createVaultFixture,
-  NEW_PIN,
   PROMPT,
-  WRONG_PIN,
 } from '../../support/vaultFixture';
 import type { VaultFixture } from '../../support/vaultFixture';
 
@@ -37,7 +39,7 @@ const GUARDED_USE_CASES: Record<
   pasteCodesText: ({ vault }) => vault.pasteCodesText(),
   readCodesFile: ({ vault }) => vault.readCodesFile('content://file'),
   verifyPin: ({ vault }) => vault.verifyPin(TEST_PIN),
-  changePin: ({ vault }) => vault.changePin(NEW_PIN),
+  changePin: ({ vault }) => vault.changePin(LONG_TEST_PIN),
   enableBiometrics: ({ vault }) => vault.enableBiometrics(PROMPT),
   disableBiometrics: ({ vault }) => vault.disableBiometrics(),
   updatePreferences: ({ vault }) =>
@@ -68,7 +70,7 @@ test('the PIN unlocks the codes', async () => {
 test('a wrong PIN leaves the vault locked', async () => {
   const { vault } = await createLockedVault();
 
-  await vault.unlockWithPin(WRONG_PIN);
+  await vault.unlockWithPin(OTHER_TEST_PIN);
 
   await expect(vault.loadServices()).rejects.toThrow(VaultLockedError);
 });

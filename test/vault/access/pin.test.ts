@@ -1,12 +1,14 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import {
+  LONG_TEST_PIN,
+  OTHER_TEST_PIN,
+  TEST_PIN,
+} from '../../../dev/credentials';
 import { InvalidInputError } from '../../../src/vault/errors';
 import { readColumn } from '../../support/vaultDatabase';
 import {
   createVaultFixture,
-  NEW_PIN,
   PROMPT,
   relaunchVault,
-  WRONG_PIN,
 } from '../../support/vaultFixture';
 
 test('confirming the right PIN returns no key', async () => {
@@ -18,7 +20,7 @@ test('confirming the right PIN returns no key', async () => {
 test('confirming a wrong PIN fails', async () => {
   const { vault } = await createVaultFixture();
 
-  expect((await vault.verifyPin(WRONG_PIN)).status).toBe('wrongPin');
+  expect((await vault.verifyPin(OTHER_TEST_PIN)).status).toBe('wrongPin');
 });
 
 test('the vault stays readable after a confirmation', async () => {
@@ -31,17 +33,17 @@ test('the vault stays readable after a confirmation', async () => {
 
 test('the new PIN opens the codes after a relaunch', async () => {
   const { vault, platform, codeIds } = await createVaultFixture();
-  await vault.changePin(NEW_PIN);
+  await vault.changePin(LONG_TEST_PIN);
 
   const relaunchedVault = await relaunchVault(platform);
-  await relaunchedVault.unlockWithPin(NEW_PIN);
+  await relaunchedVault.unlockWithPin(LONG_TEST_PIN);
 
   expect(await relaunchedVault.revealCode(codeIds[0])).toBe('code-0001');
 });
 
 test('the previous PIN stops working', async () => {
   const { vault } = await createVaultFixture();
-  await vault.changePin(NEW_PIN);
+  await vault.changePin(LONG_TEST_PIN);
   vault.lockVault();
 
   expect((await vault.unlockWithPin(TEST_PIN)).status).toBe('wrongPin');
@@ -59,7 +61,7 @@ test('a PIN change generates a new salt', async () => {
 test('biometrics keep working after a PIN change', async () => {
   const { vault } = await createVaultFixture();
   await vault.enableBiometrics(PROMPT);
-  await vault.changePin(NEW_PIN);
+  await vault.changePin(LONG_TEST_PIN);
   vault.lockVault();
 
   expect((await vault.unlockWithBiometrics(PROMPT)).status).toBe('success');

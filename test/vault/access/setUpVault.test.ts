@@ -1,4 +1,4 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import { LONG_TEST_PIN, TEST_PIN } from '../../../dev/credentials';
 import { launchTestVault } from '../../../dev/launchTestVault';
 import {
   InvalidInputError,
@@ -7,14 +7,13 @@ import {
 } from '../../../src/vault/errors';
 import {
   createEmptyVault,
-  createTestPlatform,
-  NEW_PIN,
+  createFixedDatePlatform,
   readVaultSettings,
   relaunchVault,
 } from '../../support/vaultFixture';
 
 async function launchFreshInstall() {
-  const platform = await createTestPlatform();
+  const platform = await createFixedDatePlatform();
   return { ...platform, vault: await launchTestVault(platform) };
 }
 
@@ -60,7 +59,7 @@ test('a relaunch finds the vault locked', async () => {
 
 test.each([
   ['5 digits', TEST_PIN.slice(1)],
-  ['13 digits', `${NEW_PIN}0`],
+  ['13 digits', `${LONG_TEST_PIN}0`],
   ['a letter', `${TEST_PIN}a`],
   ['a line break', `${TEST_PIN}\n`],
 ])('setup rejects a PIN with %s', async (_, pin) => {
@@ -73,7 +72,9 @@ test('setup generates no key while a vault exists', async () => {
   const { vault, keyStore } = await createEmptyVault();
   const { deviceSecret } = keyStore;
 
-  await expect(vault.setUpVault(NEW_PIN)).rejects.toThrow(VaultStateError);
+  await expect(vault.setUpVault(LONG_TEST_PIN)).rejects.toThrow(
+    VaultStateError,
+  );
 
   expect(keyStore.deviceSecret).toBe(deviceSecret);
 });

@@ -1,4 +1,4 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import { LONG_TEST_PIN, TEST_PIN } from '../../../dev/credentials';
 import { VaultLockedError } from '../../../src/vault/errors';
 import {
   createCodes,
@@ -6,7 +6,6 @@ import {
   createLockedVault,
   createVaultFixture,
   DRAFT,
-  NEW_PIN,
   PROMPT,
   relaunchVault,
 } from '../../support/vaultFixture';
@@ -60,7 +59,7 @@ test('the next vault has none of the services and not the draft', async () => {
   vault.saveDraft(DRAFT);
   await vault.wipeVault();
 
-  await vault.setUpVault(NEW_PIN);
+  await vault.setUpVault(LONG_TEST_PIN);
 
   expect(await vault.loadServices()).toEqual([]);
   expect(vault.readDraft()).toBeNull();
@@ -69,13 +68,13 @@ test('the next vault has none of the services and not the draft', async () => {
 test('the previous PIN does not open the next vault', async () => {
   const { vault } = await createLockedVault();
   await vault.wipeVault();
-  await vault.setUpVault(NEW_PIN);
+  await vault.setUpVault(LONG_TEST_PIN);
   vault.lockVault();
 
   expect((await vault.unlockWithPin(TEST_PIN)).status).toBe('wrongPin');
 });
 
-test('a save that is queued behind a wipe is refused', async () => {
+test('a save that is queued behind a wipe is rejected', async () => {
   const { vault } = await createVaultFixture();
 
   void vault.wipeVault();

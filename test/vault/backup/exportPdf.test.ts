@@ -1,5 +1,6 @@
 import { TEST_PDF_PASSWORD } from '../../../dev/credentials';
 import { InvalidInputError, VaultLockedError } from '../../../src/vault/errors';
+import { pauseNextCall } from '../../support/pauseNextCall';
 import {
   exportVault,
   restoreIntoNewVault,
@@ -12,7 +13,6 @@ import {
   createVaultFixture,
   readVaultSettings,
 } from '../../support/vaultFixture';
-import { pauseNextCall } from '../../support/vaultInterruptions';
 
 test('names the file after the local date', async () => {
   const { vault, clock } = await createVaultFixture();

@@ -4,9 +4,10 @@ import { TEST_PDF_PASSWORD } from '../../../dev/credentials';
 import { summarizeExport } from '../../../src/lib/summarizeExport';
 import { VaultLockedError, VaultStateError } from '../../../src/vault/errors';
 import {
-  createEncryptedPdf,
+  createPdfWithAttachment,
   createVaultExport,
 } from '../../pdf/exportFixtures';
+import { pauseNextCall } from '../../support/pauseNextCall';
 import {
   exportVault,
   pickFile,
@@ -19,18 +20,8 @@ import {
   createVaultFixture,
   readVaultSettings,
 } from '../../support/vaultFixture';
-import { pauseNextCall } from '../../support/vaultInterruptions';
 
 const EXPORT_V1 = readFileSync('test/fixtures/export-v1.pdf');
-
-function createPdfWithAttachment(contents: object) {
-  return createEncryptedPdf({
-    'sparekey-export.json': JSON.stringify({
-      format: 'sparekey-export',
-      ...contents,
-    }),
-  });
-}
 
 test('restores a version 1 export', async () => {
   const { vault } = await restoreIntoNewVault(EXPORT_V1);
@@ -38,7 +29,7 @@ test('restores a version 1 export', async () => {
   expect(await readVaultContents(vault)).toEqual([
     {
       name: 'Example Mail',
-      accountLabel: 'sam@example.com',
+      accountLabel: 'me@example.com',
       notes: 'Personal\nRecovery phone ends in 42',
       lowThreshold: null,
       codes: [
@@ -78,7 +69,7 @@ test('requests the notification permission and sends no alert', async () => {
   expect(notifier.messages).toEqual([]);
 });
 
-test('refuses a vault that is not empty', async () => {
+test('rejects a vault that is not empty', async () => {
   const { vault, database } = await createVaultFixture();
   const tables = await readTables(database);
 
@@ -169,7 +160,7 @@ test('a lock while the file is opened discards its contents', async () => {
   const uri = await pickFile(filePicker, EXPORT_V1);
   const read = pauseNextCall(filePicker, 'readFile');
   const opening = vault.openExportFile(uri, TEST_PDF_PASSWORD);
-  await read.reached;
+  await read.called;
 
   vault.lockVault();
   read.resume();

@@ -11,7 +11,7 @@ import {
 } from '../../support/vaultFixture';
 
 /** A unit is at most two UTF-16 code units, so `maxLength` holds. */
-function generateText(minLength: number, maxLength: number) {
+function createTextArbitrary(minLength: number, maxLength: number) {
   const unit = fc.oneof(
     fc.string({ unit: 'grapheme-ascii', minLength: 1, maxLength: 1 }),
     fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
@@ -21,16 +21,16 @@ function generateText(minLength: number, maxLength: number) {
 }
 
 const codeArbitrary = fc.record({
-  value: generateText(4, 64),
+  value: createTextArbitrary(4, 64),
   listNumber: fc.option(fc.integer({ min: 0, max: 99 })),
   isUsed: fc.boolean(),
 });
 
 const serviceArbitrary = fc.record({
   details: fc.record({
-    name: generateText(1, 60),
-    accountLabel: fc.option(generateText(1, 80)),
-    notes: fc.option(generateText(1, 500)),
+    name: createTextArbitrary(1, 60),
+    accountLabel: fc.option(createTextArbitrary(1, 80)),
+    notes: fc.option(createTextArbitrary(1, 500)),
     lowThreshold: fc.option(fc.integer({ min: 0, max: 10 })),
   }),
   codes: fc.uniqueArray(codeArbitrary, {

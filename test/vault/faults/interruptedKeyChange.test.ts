@@ -1,11 +1,10 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import { LONG_TEST_PIN, TEST_PIN } from '../../../dev/credentials';
 import type { FakePlatform } from '../../../dev/fakes/createFakePlatform';
 import { launchTestVault } from '../../../dev/launchTestVault';
 import { readVaultContents } from '../../support/vaultBackup';
 import {
-  createTestPlatform,
+  createFixedDatePlatform,
   createVaultFixture,
-  NEW_PIN,
   PROMPT,
   relaunchVault,
 } from '../../support/vaultFixture';
@@ -18,11 +17,11 @@ import {
 async function describeAccess(platform: FakePlatform) {
   const vault = await relaunchVault(platform);
   if ((await vault.launchVault()) === 'noVault') {
-    await vault.setUpVault(NEW_PIN);
+    await vault.setUpVault(LONG_TEST_PIN);
     return `onboarding, then ${(await vault.loadServices()).length} services`;
   }
   const descriptions = [];
-  for (const [name, pin] of Object.entries({ TEST_PIN, NEW_PIN })) {
+  for (const [name, pin] of Object.entries({ TEST_PIN, LONG_TEST_PIN })) {
     if ((await vault.unlockWithPin(pin)).status === 'success') {
       const [service] = await readVaultContents(vault);
       descriptions.push(`${name} opens ${service?.codes[0][1] ?? 'no codes'}`);
@@ -41,25 +40,25 @@ test('a PIN change killed at any step leaves exactly one working PIN', async () 
 
   const platforms = await recordCrashStates(platform, async () => {
     await vault.verifyPin(TEST_PIN);
-    await vault.changePin(NEW_PIN);
+    await vault.changePin(LONG_TEST_PIN);
   });
 
   expect(await listAccess(platforms)).toEqual([
     'TEST_PIN opens code-0001',
-    'NEW_PIN opens code-0001',
+    'LONG_TEST_PIN opens code-0001',
   ]);
 });
 
 test('a PIN change locked at any step leaves exactly one working PIN', async () => {
   const fixtures = await interruptAtEachAwait(
     createVaultFixture,
-    ({ vault }) => vault.changePin(NEW_PIN),
+    ({ vault }) => vault.changePin(LONG_TEST_PIN),
     ({ vault }) => vault.lockVault(),
   );
 
   expect(await listAccess(fixtures.map(({ platform }) => platform))).toEqual([
     'TEST_PIN opens code-0001',
-    'NEW_PIN opens code-0001',
+    'LONG_TEST_PIN opens code-0001',
   ]);
 });
 
@@ -85,7 +84,7 @@ test('a wipe that cannot delete the database keeps the keys', async () => {
 });
 
 test('a setup killed at any step leaves onboarding or a working vault', async () => {
-  const platform = await createTestPlatform();
+  const platform = await createFixedDatePlatform();
   const vault = await launchTestVault(platform);
 
   const platforms = await recordCrashStates(platform, () =>

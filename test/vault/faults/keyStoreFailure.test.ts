@@ -1,12 +1,14 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import {
+  LONG_TEST_PIN,
+  OTHER_TEST_PIN,
+  TEST_PIN,
+} from '../../../dev/credentials';
 import { KeyStoreError } from '../../../src/vault/errors';
 import { readTables } from '../../support/vaultDatabase';
 import {
   createLockedVault,
-  NEW_PIN,
   PROMPT,
   relaunchVault,
-  WRONG_PIN,
 } from '../../support/vaultFixture';
 
 describe.each<[string, () => Promise<Uint8Array | null>]>([
@@ -28,13 +30,13 @@ describe.each<[string, () => Promise<Uint8Array | null>]>([
     expect((await vault.getLockStatus()).isKeyAvailable).toBe(false);
   });
 
-  test('no PIN is judged and no attempt is counted', async () => {
+  test('no PIN is verified and no attempt is counted', async () => {
     const { vault, database } = await breakKeyStore();
     const tables = await readTables(database);
 
     const results = [
       await vault.unlockWithPin(TEST_PIN),
-      await vault.unlockWithPin(WRONG_PIN),
+      await vault.unlockWithPin(OTHER_TEST_PIN),
     ];
 
     expect(results).toEqual(Array(2).fill({ status: 'keyUnavailable' }));
@@ -74,7 +76,7 @@ describe.each<[string, () => Promise<Uint8Array | null>]>([
     const { vault, repairKeyStore } = await breakKeyStore();
     await vault.unlockWithBiometrics(PROMPT);
 
-    await expect(vault.changePin(NEW_PIN)).rejects.toThrow(KeyStoreError);
+    await expect(vault.changePin(LONG_TEST_PIN)).rejects.toThrow(KeyStoreError);
 
     repairKeyStore();
     expect((await vault.verifyPin(TEST_PIN)).status).toBe('success');

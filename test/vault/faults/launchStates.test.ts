@@ -1,11 +1,7 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import { LONG_TEST_PIN, TEST_PIN } from '../../../dev/credentials';
 import type { FakeDatabase } from '../../../dev/fakes/FakeDatabase';
 import { damageColumn, runSql } from '../../support/vaultDatabase';
-import {
-  createLockedVault,
-  NEW_PIN,
-  relaunchVault,
-} from '../../support/vaultFixture';
+import { createLockedVault, relaunchVault } from '../../support/vaultFixture';
 
 test('a database without its keys stays a locked vault', async () => {
   const { platform, keyStore } = await createLockedVault();
@@ -37,7 +33,7 @@ describe('keys without a database', () => {
     const { vault, keyStore, biometrics, leftoverSecret } =
       await launchWithoutDatabase();
 
-    await vault.setUpVault(NEW_PIN);
+    await vault.setUpVault(LONG_TEST_PIN);
 
     expect(keyStore.deviceSecret).not.toEqual(leftoverSecret);
     expect(biometrics.key).toBeNull();
@@ -92,18 +88,18 @@ describe.each<[string, string, (database: FakeDatabase) => unknown]>([
     const executeBatch = jest.spyOn(database, 'executeBatch');
 
     await vault.launchVault();
-    await expect(vault.setUpVault(NEW_PIN)).rejects.toThrow();
+    await expect(vault.setUpVault(LONG_TEST_PIN)).rejects.toThrow();
 
     expect(deleteFile).not.toHaveBeenCalled();
     expect(executeBatch).not.toHaveBeenCalled();
     expect(keyStore.deviceSecret).toBe(deviceSecret);
   });
 
-  test('gives way to a new vault after a wipe', async () => {
+  test('is replaced by a new vault after a wipe', async () => {
     const { vault } = await launchAlteredDatabase();
 
     await vault.wipeVault();
-    await vault.setUpVault(NEW_PIN);
+    await vault.setUpVault(LONG_TEST_PIN);
 
     expect(await vault.loadServices()).toEqual([]);
   });

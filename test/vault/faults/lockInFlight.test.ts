@@ -1,5 +1,6 @@
 import { TEST_PIN } from '../../../dev/credentials';
 import { VaultLockedError } from '../../../src/vault/errors';
+import { pauseNextCall } from '../../support/pauseNextCall';
 import { readVaultContents } from '../../support/vaultBackup';
 import {
   createCodes,
@@ -11,10 +12,7 @@ import {
   readVaultSettings,
 } from '../../support/vaultFixture';
 import type { VaultFixture } from '../../support/vaultFixture';
-import {
-  interruptAtEachAwait,
-  pauseNextCall,
-} from '../../support/vaultInterruptions';
+import { interruptAtEachAwait } from '../../support/vaultInterruptions';
 
 type UseCase = (fixture: VaultFixture) => Promise<unknown>;
 
@@ -122,7 +120,7 @@ describe('a lock during a read', () => {
     const fixture = await createVaultFixture();
     const query = pauseNextCall(fixture.database, 'query');
     const reading = start(fixture);
-    await query.reached;
+    await query.called;
 
     fixture.vault.lockVault();
     query.resume();
@@ -158,7 +156,7 @@ describe.each<[string, UseCase]>([
     const fixture = await createLockedVault({ hasBiometrics: true });
     const write = pauseNextCall(fixture.database, 'executeBatch');
     const unlocking = unlock(fixture);
-    await write.reached;
+    await write.called;
     return { ...fixture, unlocking, resume: write.resume };
   }
 

@@ -1,18 +1,17 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import { OTHER_TEST_PIN, TEST_PIN } from '../../../dev/credentials';
+import { pauseNextCall } from '../../support/pauseNextCall';
 import {
   createLockedVault,
   enterWrongPin,
   relaunchVault,
-  WRONG_PIN,
 } from '../../support/vaultFixture';
 import type { VaultFixture } from '../../support/vaultFixture';
-import { pauseNextCall } from '../../support/vaultInterruptions';
 
 /** Starts a PIN check that never finishes, and relaunches. */
 async function killDuringCheck({ vault, platform }: VaultFixture, pin: string) {
   const derivation = pauseNextCall(platform.crypto, 'derivePbkdf2Key');
   void vault.unlockWithPin(pin);
-  await derivation.reached;
+  await derivation.called;
   return relaunchVault(platform);
 }
 
@@ -24,7 +23,7 @@ async function createLockedOutVault() {
 }
 
 test.each([
-  ['a wrong', WRONG_PIN],
+  ['a wrong', OTHER_TEST_PIN],
   ['the right', TEST_PIN],
 ])('killing the app while %s PIN is verified counts it', async (_, pin) => {
   const vault = await killDuringCheck(await createLockedVault(), pin);
@@ -36,7 +35,7 @@ test('killing the app during the fifth check starts the lockout', async () => {
   const fixture = await createLockedVault();
   await enterWrongPin(fixture.vault, 4);
 
-  const vault = await killDuringCheck(fixture, WRONG_PIN);
+  const vault = await killDuringCheck(fixture, OTHER_TEST_PIN);
 
   expect((await vault.unlockWithPin(TEST_PIN)).status).toBe('lockedOut');
 });
@@ -67,7 +66,7 @@ test.each([
 test.each([
   [29_999, 'lockedOut'],
   [30_000, 'success'],
-])('a reboot restarts the wait: %i ms give %s', async (ms, expected) => {
+])('a reboot restarts the lockout: %i ms give %s', async (ms, expected) => {
   const { platform, clock } = await createLockedOutVault();
   clock.advanceTime(20_000);
   clock.rebootDevice();
@@ -104,7 +103,7 @@ test('a reboot keeps the failure count, so the next lockout doubles', async () =
   clock.rebootDevice();
   const relaunchedVault = await relaunchVault(platform);
 
-  expect(await relaunchedVault.unlockWithPin(WRONG_PIN)).toMatchObject({
+  expect(await relaunchedVault.unlockWithPin(OTHER_TEST_PIN)).toMatchObject({
     attempts: { lockoutEndMs: 60_000 },
   });
 });

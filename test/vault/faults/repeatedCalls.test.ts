@@ -4,8 +4,8 @@ import { createVaultExport } from '../../pdf/exportFixtures';
 import {
   createCodes,
   createEmptyVault,
+  createFixedDatePlatform,
   createLockedVault,
-  createTestPlatform,
   createVaultFixture,
   PROMPT,
   readCodeValues,
@@ -89,7 +89,7 @@ test('confirming a restore twice restores once', async () => {
 });
 
 test('submitting the setup twice generates one device secret', async () => {
-  const platform = await createTestPlatform();
+  const platform = await createFixedDatePlatform();
   const vault = await launchTestVault(platform);
   const writeDeviceSecret = jest.spyOn(platform.keyStore, 'writeDeviceSecret');
 

@@ -1,4 +1,4 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import { LONG_TEST_PIN, TEST_PIN } from '../../../dev/credentials';
 import { launchTestVault } from '../../../dev/launchTestVault';
 import { createService, createVaultExport } from '../../pdf/exportFixtures';
 import { readTables } from '../../support/vaultDatabase';
@@ -6,9 +6,8 @@ import {
   createCodes,
   createDetails,
   createEmptyVault,
-  createTestPlatform,
+  createFixedDatePlatform,
   createVaultFixture,
-  NEW_PIN,
   PROMPT,
 } from '../../support/vaultFixture';
 import type { VaultFixture } from '../../support/vaultFixture';
@@ -80,7 +79,7 @@ test.each<[string, number, (fixture: VaultFixture) => Promise<unknown>]>([
     ({ vault }) => vault.updatePreferences({ lowThreshold: 1 }),
   ],
   ['dismissExportReminder', 2, ({ vault }) => vault.dismissExportReminder()],
-  ['changePin', 2, ({ vault }) => vault.changePin(NEW_PIN)],
+  ['changePin', 2, ({ vault }) => vault.changePin(LONG_TEST_PIN)],
   ['enableBiometrics', 2, ({ vault }) => vault.enableBiometrics(PROMPT)],
   ['disableBiometrics', 2, ({ vault }) => vault.disableBiometrics()],
   ['wipeVault', 1, ({ vault }) => vault.wipeVault()],
@@ -122,7 +121,7 @@ test('restoreVault changes nothing when any of its 6 writes fails', async () => 
 });
 
 test('setUpVault leaves no vault when any of its 7 writes fails', async () => {
-  const platform = await createTestPlatform();
+  const platform = await createFixedDatePlatform();
   const vault = await launchTestVault(platform);
 
   const statuses = await failEachStatement(

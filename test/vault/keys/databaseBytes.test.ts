@@ -1,4 +1,8 @@
-import { TEST_PIN } from '../../../dev/credentials';
+import {
+  LONG_TEST_PIN,
+  OTHER_TEST_PIN,
+  TEST_PIN,
+} from '../../../dev/credentials';
 import { readColumn } from '../../support/vaultDatabase';
 import {
   addTestService,
@@ -7,9 +11,7 @@ import {
   createEmptyVault,
   createVaultFixture,
   DRAFT,
-  NEW_PIN,
   PROMPT,
-  WRONG_PIN,
 } from '../../support/vaultFixture';
 import type { VaultFixture } from '../../support/vaultFixture';
 
@@ -41,15 +43,21 @@ test('the file holds no code, name, account label, note, PIN or key', async () =
   await vault.replaceCodes(serviceId, createCodes(2, 'second'));
   await vault.addCodes(serviceId, createCodes(1, 'third'));
   await vault.addService(createDetails({ name: 'Git Host' }), createCodes(1));
-  await vault.verifyPin(WRONG_PIN);
-  await vault.changePin(NEW_PIN);
+  await vault.verifyPin(OTHER_TEST_PIN);
+  await vault.changePin(LONG_TEST_PIN);
   vault.saveDraft(DRAFT);
   vault.lockVault();
   const secrets = [
     ...['first-0001', 'first-0002', 'second-0001', 'third-0001', 'code-0001'],
     ...['Example Mail', 'example mail', 'Git Host', 'Draft Bank', 'draft-0001'],
     ...['admin@example.com', 'Printed copy in the safe'],
-    ...[TEST_PIN, WRONG_PIN, NEW_PIN, keyStore.deviceSecret!, biometrics.key!],
+    ...[
+      TEST_PIN,
+      OTHER_TEST_PIN,
+      LONG_TEST_PIN,
+      keyStore.deviceSecret!,
+      biometrics.key!,
+    ],
   ];
 
   const file = readFile(fixture);
@@ -76,7 +84,7 @@ test('the file keeps no slot of the previous PIN', async () => {
   const fixture = await createVaultFixture();
   const slot = await readColumn(fixture.database, 'settings', 1, 'pinSlot');
 
-  await fixture.vault.changePin(NEW_PIN);
+  await fixture.vault.changePin(LONG_TEST_PIN);
 
   expect(readFile(fixture).includes(String(slot))).toBe(false);
 });

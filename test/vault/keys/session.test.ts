@@ -45,7 +45,7 @@ test('zeroes the data key on close', () => {
   expect([...dataKey]).toEqual(Array(32).fill(0));
 });
 
-test('refuses to encrypt with the zeroed key', () => {
+test('does not encrypt with the zeroed key', () => {
   const session = createSession();
 
   session.close();

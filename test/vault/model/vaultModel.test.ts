@@ -3,7 +3,10 @@ import { TEST_PIN } from '../../../dev/credentials';
 import { getServiceStatus } from '../../../src/lib/serviceStatus';
 import { setUpVault } from '../../../src/store/sessionThunks';
 import { VaultLockedError } from '../../../src/vault/errors';
-import { createTestPlatform, readCodeValues } from '../../support/vaultFixture';
+import {
+  createFixedDatePlatform,
+  readCodeValues,
+} from '../../support/vaultFixture';
 import { flushPromises, launchStore } from '../../support/vaultStore';
 import { commandArbitrary, runCommand } from './commands';
 import type { App } from './commands';
@@ -62,7 +65,7 @@ test('the vault matches the model after each command of a random sequence', asyn
       fc.array(commandArbitrary, { maxLength: 60, size: 'max' }),
       async (commands) => {
         const model = new VaultModel();
-        const platform = await createTestPlatform();
+        const platform = await createFixedDatePlatform();
         platform.notifier.permission = 'granted';
         let app = await launchStore(platform);
         await app.dispatch(setUpVault(TEST_PIN));

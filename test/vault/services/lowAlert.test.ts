@@ -170,14 +170,17 @@ test.each<[string, (fixture: VaultFixture) => Promise<unknown>, string]>([
     ({ vault }) => vault.updatePreferences({ lowThreshold: 2 }),
     'A service has 2 backup codes left',
   ],
-])('alerts again after being lifted by %s', async (_, change, expected) => {
-  const fixture = await createAlertedService();
-  await change(fixture);
+])(
+  'alerts again after the count is raised by %s',
+  async (_, change, expected) => {
+    const fixture = await createAlertedService();
+    await change(fixture);
 
-  await fixture.vault.markNextCodeUsed(fixture.serviceId);
+    await fixture.vault.markNextCodeUsed(fixture.serviceId);
 
-  expect(fixture.notifier.messages).toEqual([expected]);
-});
+    expect(fixture.notifier.messages).toEqual([expected]);
+  },
+);
 
 describe('the notification permission', () => {
   test('is not requested before the first service', async () => {
@@ -203,7 +206,7 @@ describe('the notification permission', () => {
     expect(notifier.requestCount).toBe(0);
   });
 
-  test('does not hold up the save while its dialog is open', async () => {
+  test('does not block the save while its dialog is open', async () => {
     const { vault, notifier } = await createEmptyVault();
     jest
       .spyOn(notifier, 'requestPermission')
