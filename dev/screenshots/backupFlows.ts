@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { TEST_PDF_PASSWORD } from '../credentials';
+import { OTHER_TEST_PDF_PASSWORD, TEST_PDF_PASSWORD } from '../credentials';
 import { configureFake, suspendMethod } from './flow';
 import type { Flow } from './flow';
 
@@ -13,7 +13,7 @@ export const exportPdf: Flow = async (app, capture) => {
   await app.getField('PDF password').fill('short');
   await app.pressButtons('Save PDF');
   await capture('password-too-short');
-  await app.fillExportPasswords('different');
+  await app.fillExportPasswords(OTHER_TEST_PDF_PASSWORD);
   await capture('mismatch');
   await app.fillExportPasswords();
   await app.pressControl('radio', 'Choose');
@@ -61,7 +61,7 @@ export const restore: Flow = async (app, capture) => {
     'Choose PDF',
     await readFile('test/fixtures/export-v1.pdf'),
   );
-  await app.getField('PDF password').fill('wrong password');
+  await app.getField('PDF password').fill(OTHER_TEST_PDF_PASSWORD);
   await capture('password');
   await app.pressButtons('Continue');
   await app.waitForText('Wrong password');

@@ -1,7 +1,9 @@
 import type { PreviewApp } from '../../dev/automation/PreviewApp';
-import { TEST_PDF_PASSWORD, TEST_PIN } from '../../dev/credentials';
-
-const NEW_PIN = Array.from(TEST_PIN).reverse().join('');
+import {
+  OTHER_TEST_PIN,
+  TEST_PDF_PASSWORD,
+  TEST_PIN,
+} from '../../dev/credentials';
 
 /** Goes from the service list to the welcome screen. */
 export async function wipeVault(app: PreviewApp, pin = TEST_PIN) {
@@ -70,8 +72,8 @@ async function exerciseSettings(app: PreviewApp) {
   await app.pressButtons('Change PIN');
   await app.submitPin('Continue');
   await app.waitForText('Choose a new PIN');
-  await app.submitPin('Continue', NEW_PIN);
-  await app.submitPin('Continue', NEW_PIN);
+  await app.submitPin('Continue', OTHER_TEST_PIN);
+  await app.submitPin('Continue', OTHER_TEST_PIN);
   await app.pressButtons(
     'About Sparekey',
     'Open-source licences',
@@ -91,7 +93,7 @@ export async function exerciseEveryFeature(app: PreviewApp) {
   await app.downloadPdf('Share or print');
   const pdf = await app.downloadPdf('Save PDF');
   await app.pressButtons('Done');
-  await wipeVault(app, NEW_PIN);
+  await wipeVault(app, OTHER_TEST_PIN);
 
   await app.createVault();
   await app.pressButtons('Restore from an export');
