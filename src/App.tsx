@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { AppContext } from './contexts/AppContext';
 import { RootNavigator } from './navigators/RootNavigator';
 import type { DevicePlatform } from './platform/DevicePlatform';
@@ -26,7 +27,9 @@ export function App({ platform }: { platform: DevicePlatform }): ReactElement {
           <I18nextProvider i18n={i18n}>
             <AppContext value={dependencies}>
               <StoreProvider store={store}>
-                <RootNavigator />
+                <DoubleTapGuard>
+                  <RootNavigator />
+                </DoubleTapGuard>
               </StoreProvider>
             </AppContext>
           </I18nextProvider>

@@ -45,6 +45,7 @@ export function PinPad({
     <Touchable
       key={digit}
       label={digit}
+      isRepeatable
       disabled={isDisabled}
       onPress={() => input.appendDigit(digit)}
       style={[keyStyle, styles.digit, disabledStyle]}
@@ -79,6 +80,7 @@ export function PinPad({
         {renderDigit('0')}
         <Touchable
           label={t('pin.deleteDigit')}
+          isRepeatable
           disabled={isDisabled}
           onPress={input.deleteDigit}
           onLongPress={input.clear}
