@@ -6,6 +6,9 @@ import { AppText } from './ui/AppText';
 import { IconTile } from './ui/IconTile';
 import { Tile } from './ui/Tile';
 
+/** A flag is two code points. */
+const FIRST_CHARACTER = /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.)/u;
+
 interface AvatarProps {
   /** Null for an unreadable name. */
   name: string | null;
@@ -18,10 +21,9 @@ export function Avatar({ name, size }: AvatarProps): ReactElement {
     return <IconTile icon={ShieldAlert} tone="danger" size={size} />;
   }
   const { text, surface } = getAvatarColors(name, scheme);
-  const [initial] = name.normalize().toUpperCase();
+  const initial = FIRST_CHARACTER.exec(name.normalize().toUpperCase())?.[0];
   return (
     <Tile size={size} backgroundColor={surface}>
-      {' '}
       <AppText
         variant={size >= 48 ? 'title' : 'bodyStrong'}
         allowFontScaling={false}

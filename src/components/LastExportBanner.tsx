@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../lib/formatDate';
+import { formatDate } from '../lib/formatTime';
 import { Banner } from './ui/Banner';
 
 /** Says what would be left after erasing the vault. */

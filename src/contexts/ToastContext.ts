@@ -7,8 +7,9 @@ export interface ToastMessage {
   icon: LucideIcon;
 }
 
+/** Sets the current toast; null hides it. The value is null outside the unlocked vault. */
 export const ToastContext = createContext<
-  ((message: ToastMessage) => void) | null
+  ((message: ToastMessage | null) => void) | null
 >(null);
 
 interface ToastActions {

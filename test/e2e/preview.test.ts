@@ -19,6 +19,24 @@ async function openAppWithService(options?) {
   return app;
 }
 
+/** Taps one point twice, whatever is there the second time. */
+async function doubleTapButton(app, name) {
+  const button = app.getButton(name);
+  await button.hover();
+  // The page's own timer spaces the taps, so a slow machine cannot stretch the interval.
+  await button.evaluate(async (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const point = { clientX: x + width / 2, clientY: y + height / 2 };
+    for (let tapCount = 0; tapCount < 2; tapCount++) {
+      const target = document.elementFromPoint(point.clientX, point.clientY);
+      for (const type of ['mousedown', 'mouseup', 'click']) {
+        target.dispatchEvent(new MouseEvent(type, { ...point, bubbles: true }));
+      }
+      await new Promise((resolve) => setTimeout(resolve, 200));
+    }
+  });
+}
+
 test('creates a vault, uses a code, alerts, locks and unlocks', async () => {
   const app = await openAppWithService();
 
@@ -56,6 +74,65 @@ test('uses one code on a double click', async () => {
     await app.getButton(/^Example Mail/).getAttribute('aria-label'),
     'Example Mail, 3 of 4 remaining, Low',
   );
+});
+
+test('a double tap on Save does not reach "Use next code" on the next screen', async () => {
+  const app = await openAppWithService();
+  await app.getButton('Use next code').hover();
+  await app.pressButtons('Edit');
+
+  await doubleTapButton(app, 'Save');
+
+  await app.pressButtons('Back');
+  assert.equal(
+    await app.getButton(/^Example Mail/).getAttribute('aria-label'),
+    'Example Mail, 4 of 4 remaining, OK',
+  );
+});
+
+test('a double tap on a preview row removes one code', async () => {
+  const app = await preview.openApp();
+  await app.createVault();
+  await app.pressButtons('Add service');
+  await app.getField('Backup codes').fill(FOUR_CODES);
+
+  await doubleTapButton(app, 'Remove code 1');
+
+  assert.equal(await app.getButton(/^Remove code/).count(), 3);
+});
+
+test('a double tap on a PIN key enters two digits', async () => {
+  const app = await preview.openApp();
+  await app.pressButtons('Create vault');
+
+  await doubleTapButton(app, '1');
+
+  assert.equal(
+    await app.page.getByRole('status').getAttribute('aria-label'),
+    '2 digits entered',
+  );
+});
+
+test('a blocked Save scrolls to the duplicate row', async () => {
+  const app = await preview.openApp({
+    viewport: { width: 320, height: 568 },
+    reducedMotion: 'reduce',
+  });
+  await app.createVault();
+  await app.pressButtons('Add service');
+  await app.getField('Service name').fill('Example Mail');
+  await app
+    .getField('Backup codes')
+    .fill(`${FOUR_CODES}\n6001 2345\n7001 2345\n4821 9034`);
+
+  await app.pressButtons('Save');
+
+  const flag = await app.page.getByText('Same as 1').elementHandle();
+  await app.page.waitForFunction(
+    (element) => element.getBoundingClientRect().bottom < 400,
+    flag,
+  );
+  assert.ok((await flag.boundingBox()).y > 60);
 });
 
 test('scrolls to the code that "Use next code" reveals', async () => {

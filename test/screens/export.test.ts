@@ -3,7 +3,7 @@ import {
   OTHER_TEST_PDF_PASSWORD,
   TEST_PDF_PASSWORD,
 } from '../../dev/credentials';
-import { formatDate } from '../../src/lib/formatDate';
+import { formatDate } from '../../src/lib/formatTime';
 import {
   exportPdf,
   fillField,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { OTHER_TEST_PIN, TEST_PIN } from '../../dev/credentials';
 import { DISK_FULL_ERROR } from '../../dev/fakes/FakeDatabase';
-import { formatDate } from '../../src/lib/formatDate';
+import { formatDate } from '../../src/lib/formatTime';
 import {
   advanceTime,
   doublePress,

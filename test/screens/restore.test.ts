@@ -6,7 +6,7 @@ import {
   TEST_PDF_PASSWORD,
   TEST_PIN,
 } from '../../dev/credentials';
-import { formatDate } from '../../src/lib/formatDate';
+import { formatDate } from '../../src/lib/formatTime';
 import {
   createCode,
   createPdfWithAttachment,

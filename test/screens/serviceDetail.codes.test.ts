@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { formatShortDate } from '../../src/lib/formatDate';
+import { formatShortDate } from '../../src/lib/formatTime';
 import {
   advanceTime,
   doublePress,

@@ -181,6 +181,34 @@ describe('adding more codes', () => {
     expect(screen.getByText('next-2001')).toBeOnTheScreen();
   });
 
+  test('offers to replace the saved codes when the new ones repeat their numbers', async () => {
+    await launchToDetail();
+    await openMenuItem('Add more codes');
+    await fillField('Backup codes', '1. next-2001\n2. next-2002');
+
+    await press('Replace the saved codes instead');
+    await press('Save');
+    await press('Replace codes');
+
+    expect(getMeterLabel()).toBe('2 of 2 remaining, Low');
+  });
+
+  test('counts the saved codes when the new ones exceed the limit', async () => {
+    await launchToDetail();
+    await openMenuItem('Add more codes');
+
+    await fillField(
+      'Backup codes',
+      Array.from({ length: 46 }, (_, index) => `next-${2000 + index}`).join(
+        '\n',
+      ),
+    );
+
+    expect(
+      screen.getByText('This service already has 5 saved codes.'),
+    ).toBeOnTheScreen();
+  });
+
   test('rejects a code that is already saved', async () => {
     await launchToDetail();
     await openMenuItem('Add more codes');

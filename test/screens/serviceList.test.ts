@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { formatDate } from '../../src/lib/formatDate';
+import { formatDate } from '../../src/lib/formatTime';
 import {
   exportPdf,
   fillField,

@@ -2,7 +2,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatCountdown } from '../../lib/formatDate';
+import { formatCountdown } from '../../lib/formatTime';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { createStylesHook } from '../../theme/useTheme';
 import { AppText } from '../ui/AppText';

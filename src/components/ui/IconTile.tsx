@@ -20,7 +20,6 @@ export function IconTile({
   const { colors } = useTheme();
   return (
     <Tile size={size} backgroundColor={colors[TONES[tone].surface]}>
-      {' '}
       <Icon icon={icon} color={TONES[tone].text} size={size / 2} />
     </Tile>
   );

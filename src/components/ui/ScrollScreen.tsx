@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/tokens';
 import { Footer } from './Footer';
@@ -15,11 +16,13 @@ interface ScrollScreenProps extends ScreenProps {
   /** Stays below the content, and above the keyboard. */
   footer?: ReactNode;
   hasFooterDivider?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 export function ScrollScreen({
   footer,
   hasFooterDivider,
+  scrollRef,
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
@@ -28,6 +31,7 @@ export function ScrollScreen({
   return (
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         style={styles.scroll}
         bottomOffset={footerHeight + SPACING.lg}
         keyboardShouldPersistTaps="handled"

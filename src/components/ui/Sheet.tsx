@@ -7,6 +7,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastContext } from '../../contexts/ToastContext';
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackPress } from '../../hooks/useBackPress';
@@ -42,7 +43,13 @@ export function Sheet({
   const isOpen = useContext(SheetOpenContext);
   useBackPress(isOpen ? onClose : null);
   useAnnouncement(title);
-  useEffect(() => Keyboard.dismiss(), []);
+
+  // The keyboard or a toast would cover the sheet.
+  const setToast = useContext(ToastContext);
+  useEffect(() => {
+    Keyboard.dismiss();
+    setToast?.(null);
+  }, [setToast]);
 
   const progress = useAnimatedTarget(isOpen ? 1 : 0, 0);
   const scrimStyle = useAnimatedStyle(

@@ -6,7 +6,7 @@ import { Banner } from '../../components/ui/Banner';
 import { PasswordField } from '../../components/ui/PasswordField';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useAppSelector } from '../../hooks/useStore';
-import { formatDate } from '../../lib/formatDate';
+import { formatDate } from '../../lib/formatTime';
 import { MIN_PDF_PASSWORD_LENGTH } from '../../lib/limits';
 import { SPACING } from '../../theme/tokens';
 import type { ExportForm } from './useExportForm';

@@ -10,7 +10,7 @@ import { Message } from '../../components/ui/Message';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { useAction } from '../../hooks/useAction';
 import { useAppDispatch } from '../../hooks/useStore';
-import { formatDate } from '../../lib/formatDate';
+import { formatDate } from '../../lib/formatTime';
 import { summarizeExport } from '../../lib/summarizeExport';
 import type { VaultExport } from '../../lib/vaultExport';
 import { restoreVault } from '../../store/serviceThunks';
@@ -78,7 +78,7 @@ export function SummaryStep({
           {facts.map(({ label, value }) => (
             <View key={label} accessible style={styles.fact}>
               <AppText color="textMuted">{label}</AppText>
-              <AppText variant="bodyStrong">{value}</AppText>
+              <AppText variant="bodyStrong">{value.toLocaleString()}</AppText>
             </View>
           ))}
         </RowGroup>

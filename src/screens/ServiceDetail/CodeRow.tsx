@@ -9,7 +9,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Touchable } from '../../components/ui/Touchable';
 import { usePlatform } from '../../contexts/AppContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { formatShortDate } from '../../lib/formatDate';
+import { formatShortDate } from '../../lib/formatTime';
 import type { CodeSummary } from '../../lib/service';
 import type { CodeActions } from './useCodeActions';
 import { useCodeRowStyles } from './useCodeRowStyles';

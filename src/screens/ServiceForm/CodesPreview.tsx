@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -51,11 +51,13 @@ function PreviewSummary({
 
 interface CodesPreviewProps {
   preview: ValidatedPreview;
+  invalidRowRef: Ref<View>;
   onSetIncluded: (rowKey: string, isIncluded: boolean) => void;
 }
 
 export function CodesPreview({
   preview,
+  invalidRowRef,
   onSetIncluded,
 }: CodesPreviewProps): ReactElement {
   const { t } = useTranslation();
@@ -66,6 +68,7 @@ export function CodesPreview({
   const isSkippedListOpen = isExpandedByUser ?? rows.length === 0;
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const irregularIndexes = findIrregularIndexes(rows.map((row) => row.value));
+  const firstInvalidIndex = codeProblems.findIndex(Boolean);
   const skippedLabel = t('form.skipped', { count: skippedRows.length });
 
   const renderShowMore = (rowCount: number): ReactElement | false =>
@@ -94,6 +97,7 @@ export function CodesPreview({
           {rows.slice(0, visibleCount).map((row, index) => (
             <PreviewCodeRow
               key={row.key}
+              ref={index === firstInvalidIndex ? invalidRowRef : undefined}
               row={row}
               displayNumber={row.listNumber ?? index + 1}
               problem={codeProblems[index] ?? null}

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -33,6 +33,7 @@ interface PreviewCodeRowProps {
   problem: CodeProblem | null;
   isIrregular: boolean;
   onRemove: () => void;
+  ref?: Ref<View>;
 }
 
 export function PreviewCodeRow({
@@ -41,6 +42,7 @@ export function PreviewCodeRow({
   problem,
   isIrregular,
   onRemove,
+  ref,
 }: PreviewCodeRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -49,6 +51,7 @@ export function PreviewCodeRow({
 
   return (
     <View
+      ref={ref}
       style={[
         styles.row,
         isIrregular && styles.irregular,

@@ -1,8 +1,8 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -12,53 +12,15 @@ import { ListRow } from '../../components/ui/ListRow';
 import { ScrollScreen } from '../../components/ui/ScrollScreen';
 import { TextField } from '../../components/ui/TextField';
 import { useService } from '../../hooks/useService';
-import type { CodesInput } from '../../lib/serviceDraft';
 import type { RouteProps } from '../../navigators/types';
-import { CodesField } from './CodesField';
-import { CodesPreview } from './CodesPreview';
+import { SPACING } from '../../theme/tokens';
+import { CodesSection } from './CodesSection';
 import { FORM_MODES } from './formModes';
 import { FormSheet } from './FormSheet';
+import { SavedCodesNotice } from './SavedCodesNotice';
+import { useScrollToProblem } from './useScrollToProblem';
 import { useServiceForm } from './useServiceForm';
-import type { ServiceForm } from './useServiceForm';
 import { useThresholdLabel } from './useThresholdLabel';
-
-function CodesSection({ form }: { form: ServiceForm }): ReactElement {
-  const { t } = useTranslation();
-  const { codes } = form.draft;
-  const updateCodes = (changes: Partial<CodesInput>): void =>
-    form.updateDraft({ codes: { ...codes, ...changes } });
-  return (
-    <>
-      <CodesField
-        text={codes.text}
-        onChange={(text) => updateCodes({ text })}
-      />
-      {codes.text.trim() !== '' && (
-        <>
-          <CodesPreview
-            preview={form.preview}
-            onSetIncluded={(rowKey, isIncluded) =>
-              updateCodes({
-                inclusionOverrides: {
-                  ...codes.inclusionOverrides,
-                  [rowKey]: isIncluded,
-                },
-              })
-            }
-          />
-          <RowGroup>
-            <ListRow
-              label={t('form.split')}
-              icon={Scissors}
-              value={t(`form.splitMode.${codes.splitMode}`)}
-              onPress={() => form.setSheet({ type: 'splitMode' })}
-            />
-          </RowGroup>
-        </>
-      )}
-    </>
-  );
-}
 
 export function ServiceFormScreen(
   props: RouteProps<'ServiceForm'>,
@@ -74,8 +36,26 @@ export function ServiceFormScreen(
   const shouldSuggestEmptyThreshold =
     form.preview.rows.length === 1 && draft.lowThreshold !== 0;
 
+  const {
+    scrollRef,
+    contentRef,
+    invalidRowRef,
+    scrollToTop,
+    scrollToInvalidRow,
+  } = useScrollToProblem();
+
+  function handleSave(): void {
+    const blockedSection = form.submit();
+    if (blockedSection === 'details' && !form.getFieldError('notes')) {
+      scrollToTop();
+    } else if (blockedSection === 'codes') {
+      scrollToInvalidRow();
+    }
+  }
+
   return (
     <ScrollScreen
+      scrollRef={scrollRef}
       header={
         <Header
           title={t(`form.title.${mode}`)}
@@ -98,79 +78,99 @@ export function ServiceFormScreen(
           <Button
             label={t('form.save')}
             isLoading={form.isSaving}
-            onPress={form.submit}
+            onPress={handleSave}
           />
         </>
       }
     >
-      {hasDetails ? (
-        <>
-          <TextField
-            label={t('form.name')}
-            autoCapitalize="words"
-            value={draft.name}
-            onChangeText={(name) => updateDraft({ name })}
-            error={form.getFieldError('name')}
-          />
-          <TextField
-            label={t('form.accountLabel')}
-            isOptional
-            placeholder={t('form.accountPlaceholder')}
-            keyboardType="email-address"
-            value={draft.accountLabel}
-            onChangeText={(accountLabel) => updateDraft({ accountLabel })}
-            error={form.getFieldError('accountLabel')}
-          />
-        </>
-      ) : (
-        <AppText color="textMuted">
-          {service?.name ?? t('service.unreadableName')}
-        </AppText>
-      )}
-      {replacesCodes && (
-        <Banner tone="warning" text={t('form.replaceNotice')} />
-      )}
-      {hasCodes && <CodesSection form={form} />}
-      {hasDetails && (
-        <>
-          {shouldSuggestEmptyThreshold && (
-            <Banner
-              tone="neutral"
-              text={t('form.singleCodeHint')}
-              action={{
-                label: t('form.singleCodeAction'),
-                onPress: () => updateDraft({ lowThreshold: 0 }),
-              }}
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {hasDetails ? (
+          <>
+            <TextField
+              label={t('form.name')}
+              autoCapitalize="words"
+              value={draft.name}
+              onChangeText={(name) => updateDraft({ name })}
+              error={form.getFieldError('name')}
             />
-          )}
-          <TextField
-            label={t('form.notes')}
-            isOptional
-            multiline
-            autoCapitalize="sentences"
-            value={draft.notes}
-            onChangeText={(notes) => updateDraft({ notes })}
-            error={form.getFieldError('notes')}
-          />
-          <RowGroup>
-            <ListRow
-              label={t('form.threshold')}
-              icon={Gauge}
-              value={getThresholdLabel(draft.lowThreshold)}
-              onPress={() => form.setSheet({ type: 'threshold' })}
+            <TextField
+              label={t('form.accountLabel')}
+              isOptional
+              placeholder={t('form.accountPlaceholder')}
+              keyboardType="email-address"
+              value={draft.accountLabel}
+              onChangeText={(accountLabel) => updateDraft({ accountLabel })}
+              error={form.getFieldError('accountLabel')}
             />
-            {mode === 'edit' && (
-              <ListRow
-                label={t('detail.replaceAllCodes')}
-                icon={RefreshCw}
-                onPress={() =>
-                  navigation.setParams({ mode: 'editAndReplaceCodes' })
-                }
+          </>
+        ) : (
+          <AppText color="textMuted">
+            {service?.name ?? t('service.unreadableName')}
+          </AppText>
+        )}
+        {replacesCodes && (
+          <Banner tone="warning" text={t('form.replaceNotice')} />
+        )}
+        {hasCodes && (
+          <CodesSection
+            form={form}
+            invalidRowRef={invalidRowRef}
+            notice={
+              mode === 'addCodes' && (
+                <SavedCodesNotice
+                  serviceId={serviceId}
+                  newCodes={form.preview.rows}
+                  onReplace={() =>
+                    navigation.setParams({ mode: 'replaceCodes' })
+                  }
+                />
+              )
+            }
+          />
+        )}
+        {hasDetails && (
+          <>
+            {shouldSuggestEmptyThreshold && (
+              <Banner
+                tone="neutral"
+                text={t('form.singleCodeHint')}
+                action={{
+                  label: t('form.singleCodeAction'),
+                  onPress: () => updateDraft({ lowThreshold: 0 }),
+                }}
               />
             )}
-          </RowGroup>
-        </>
-      )}
+            <TextField
+              label={t('form.notes')}
+              isOptional
+              multiline
+              autoCapitalize="sentences"
+              value={draft.notes}
+              onChangeText={(notes) => updateDraft({ notes })}
+              error={form.getFieldError('notes')}
+            />
+            <RowGroup>
+              <ListRow
+                label={t('form.threshold')}
+                icon={Gauge}
+                value={getThresholdLabel(draft.lowThreshold)}
+                onPress={() => form.setSheet({ type: 'threshold' })}
+              />
+              {mode === 'edit' && (
+                <ListRow
+                  label={t('detail.replaceAllCodes')}
+                  icon={RefreshCw}
+                  onPress={() =>
+                    navigation.setParams({ mode: 'editAndReplaceCodes' })
+                  }
+                />
+              )}
+            </RowGroup>
+          </>
+        )}
+      </View>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACING.lg } });

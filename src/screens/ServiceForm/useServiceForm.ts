@@ -25,13 +25,19 @@ export type FormSheetState =
   | { type: 'threshold' | 'splitMode' | 'replace' }
   | { type: 'discard'; action: NavigationAction };
 
+interface Problem {
+  section: 'details' | 'codes';
+  text: string;
+}
+
 export interface ServiceForm extends DraftState {
   preview: ValidatedPreview;
   getFieldError: (field: DetailsField) => string | null;
   /** Why the last press of Save did not save. */
   submitError: string | null;
   isSaving: boolean;
-  submit: () => void;
+  /** Returns the section whose input blocks the save, or null. */
+  submit: () => Problem['section'] | null;
   /** Saves without validating or confirming. */
   save: () => Promise<void>;
   sheet: FormSheetState | null;
@@ -105,29 +111,34 @@ export function useServiceForm(
   }
   const saving = useAction(save);
 
-  function findProblem(): string | null {
+  function findProblem(): Problem | null {
     if (hasDetails && !areDetailsValid(details)) {
-      return t(details.name === '' ? 'form.nameMissing' : 'form.checkFields');
+      const text = t(
+        details.name === '' ? 'form.nameMissing' : 'form.checkFields',
+      );
+      return { section: 'details', text };
     }
     if (hasCodes && preview.listProblem) {
-      return t(`form.listProblem.${preview.listProblem}`, {
+      const text = t(`form.listProblem.${preview.listProblem}`, {
         max: MAX_CODES_PER_SERVICE,
       });
+      return { section: 'codes', text };
     }
     return null;
   }
   const problem = findProblem();
 
-  function submit(): void {
+  function submit(): Problem['section'] | null {
     setWasSubmitted(problem !== null);
-    if (problem !== null) {
-      return;
+    if (problem) {
+      return problem.section;
     }
     if (replacesCodes && service?.totalCount !== 0) {
       setSheet({ type: 'replace' });
     } else {
       saving.run();
     }
+    return null;
   }
 
   function getFieldError(field: DetailsField): string | null {
@@ -143,7 +154,7 @@ export function useServiceForm(
     ...draftState,
     preview,
     getFieldError,
-    submitError: wasSubmitted ? problem : saveError,
+    submitError: wasSubmitted ? (problem?.text ?? null) : saveError,
     isSaving: saving.isRunning,
     submit,
     save,

@@ -11,7 +11,7 @@ export const exportPdf = {
   allServices: 'All services',
   choose: 'Choose',
   serviceCount_one: '{{count}} service',
-  serviceCount_other: '{{count}} services',
+  serviceCount_other: '{{count, number}} services',
   noSelection: 'Choose at least one service',
   lastSaved: 'Last full export: {{date}}',
   neverSaved: 'No full export saved yet',
@@ -80,5 +80,5 @@ export const restore = {
   progress: 'Restoring your codes…',
   doneTitle: 'Your codes are back',
   doneBody_one: '{{count}} service is in your vault.',
-  doneBody_other: '{{count}} services are in your vault.',
+  doneBody_other: '{{count, number}} services are in your vault.',
 } as const;

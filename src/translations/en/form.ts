@@ -13,7 +13,7 @@ export const form = {
   nameRequired: 'Enter the service’s name',
   fieldTooLong: 'Use at most {{maxLength}} characters',
   nameMissing: 'The service needs a name',
-  checkFields: 'Shorten the highlighted field to save',
+  checkFields: 'Shorten the name, account or notes to save',
   save: 'Save',
 
   codes: 'Backup codes',
@@ -73,6 +73,11 @@ export const form = {
   singleCodeHint: 'With a single code, this service would always show as Low.',
   singleCodeAction: 'Warn only when empty',
 
+  savedCount_one: 'This service already has {{count}} saved code.',
+  savedCount_other: 'This service already has {{count}} saved codes.',
+  repeatedNumbers:
+    'Saved codes already have these numbers. A newly generated list usually cancels the old one.',
+  replaceInstead: 'Replace the saved codes instead',
   replaceNotice: 'These codes replace all the saved ones, used or not.',
   replaceTitle: 'Replace all codes?',
   replaceBody_zero:

@@ -2,7 +2,7 @@ import {
   formatCountdown,
   formatDate,
   formatShortDate,
-} from '../../src/lib/formatDate';
+} from '../../src/lib/formatTime';
 
 // The wording follows the machine's locale, so only the year is asserted.
 const JANUARY_2027 = new Date(2027, 0, 9).getTime();
