@@ -76,17 +76,16 @@ test('uses one code on a double click', async () => {
   );
 });
 
-test('a double tap on Save does not reach "Use next code" on the next screen', async () => {
-  const app = await openAppWithService();
-  await app.getButton('Use next code').hover();
-  await app.pressButtons('Edit');
+test('a double tap on Save leaves the replace confirmation unanswered', async () => {
+  const app = await openAppWithService({ reducedMotion: 'reduce' });
+  await app.pressButtons('More actions', 'Replace all codes');
+  await app.getField('Backup codes').fill('6001 2345');
 
   await doubleTapButton(app, 'Save');
 
-  await app.pressButtons('Back');
   assert.equal(
-    await app.getButton(/^Example Mail/).getAttribute('aria-label'),
-    'Example Mail, 4 of 4 remaining, OK',
+    await app.page.getByRole('dialog', { name: 'Replace all codes?' }).count(),
+    1,
   );
 });
 
