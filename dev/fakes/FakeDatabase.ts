@@ -1,4 +1,4 @@
-import type { Database as SqlJsDatabase, SqlJsStatic } from 'sql.js';
+import type { Database as SqlJsDatabase, SqlJsStatic, Statement } from 'sql.js';
 import type { Database, SqlStatement } from '../../src/platform/Database';
 
 export const IO_ERROR = 'disk I/O error';
@@ -10,6 +10,8 @@ export class FakeDatabase implements Database {
   onChange: (() => void) | null = null;
   private connection: SqlJsDatabase | null = null;
   private fileBytes: Uint8Array | null = null;
+  /** Compiling SQL through sql.js's JavaScript glue would dominate the benchmark. */
+  private readonly statements = new Map<string, Statement>();
   private isFileOutdated = false;
   private failure: { remainingStatementCount: number; message: string } | null =
     null;
@@ -22,21 +24,22 @@ export class FakeDatabase implements Database {
   }
 
   async query<Row>({ sql, params }: SqlStatement): Promise<Row[]> {
-    const statement = this.getConnection().prepare(sql, params);
+    const statement = this.prepareStatement(sql);
     try {
+      statement.bind(params);
       const columns = statement.getColumnNames();
       const rows: Row[] = [];
       while (statement.step()) {
         const values = statement.get();
-        rows.push(
-          Object.fromEntries(
-            columns.map((column, index) => [column, values[index]]),
-          ) as Row,
-        );
+        const row: Record<string, unknown> = {};
+        columns.forEach((column, index) => {
+          row[column] = values[index];
+        });
+        rows.push(row as Row);
       }
       return rows;
     } finally {
-      statement.free();
+      statement.reset();
     }
   }
 
@@ -46,7 +49,7 @@ export class FakeDatabase implements Database {
     try {
       for (const { sql, params } of [...statements, { sql: 'COMMIT' }]) {
         this.throwIfFailureIsDue();
-        connection.run(sql, params);
+        this.prepareStatement(sql).run(params);
       }
     } catch (error) {
       connection.run('ROLLBACK');
@@ -76,7 +79,8 @@ export class FakeDatabase implements Database {
   /** The raw file, or null if there is none. */
   getFileBytes(): Uint8Array | null {
     if (this.connection && this.isFileOutdated) {
-      // export() reopens the connection, which resets its pragmas.
+      // export() reopens the connection, which frees its statements and resets its pragmas.
+      this.statements.clear();
       this.fileBytes = this.connection.export();
       this.isFileOutdated = false;
       this.applyPragmas();
@@ -86,11 +90,19 @@ export class FakeDatabase implements Database {
 
   /** Replaces the file and closes the connection. */
   setFileBytes(bytes: Uint8Array | null): void {
+    this.statements.clear();
     this.connection?.close();
     this.connection = null;
     this.isFileOutdated = false;
     this.fileBytes = bytes && Uint8Array.from(bytes);
     this.onChange?.();
+  }
+
+  private prepareStatement(sql: string): Statement {
+    const statement =
+      this.statements.get(sql) ?? this.getConnection().prepare(sql);
+    this.statements.set(sql, statement);
+    return statement;
   }
 
   private applyPragmas(): void {

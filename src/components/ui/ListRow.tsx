@@ -71,7 +71,11 @@ export function ListRow({
           ) : null}
         </View>
         {value ? (
-          <AppText color="textMuted" style={styles.value}>
+          <AppText
+            variant={leading ? 'secondary' : 'body'}
+            color="textMuted"
+            style={styles.value}
+          >
             {value}
           </AppText>
         ) : null}

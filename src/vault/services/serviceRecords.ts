@@ -55,19 +55,25 @@ export function createServiceRecord(
   };
 }
 
+/** Returns null for an absent field and for an unreadable one. */
+function decryptField(
+  session: Session,
+  record: ServiceRecord,
+  field: DetailsField,
+): string | null {
+  const envelope = record[field];
+  return envelope === null
+    ? null
+    : session.decryptText(getFieldLocation(record.id, field), envelope);
+}
+
 export function toServiceSummary(
   session: Session,
   record: CountedService,
 ): ServiceSummary {
-  const decryptField = (field: DetailsField): string | null => {
-    const envelope = record[field];
-    return envelope === null
-      ? null
-      : session.decryptText(getFieldLocation(record.id, field), envelope);
-  };
-  const name = decryptField('name');
-  const accountLabel = decryptField('accountLabel');
-  const notes = decryptField('notes');
+  const name = decryptField(session, record, 'name');
+  const accountLabel = decryptField(session, record, 'accountLabel');
+  const notes = decryptField(session, record, 'notes');
   return {
     id: record.id,
     name,
