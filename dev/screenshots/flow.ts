@@ -33,7 +33,7 @@ export async function suspendMethod<Name extends keyof FakePlatform>(
         resumed.then(() => original.apply(target, parameters)),
       );
     },
-    [interfaceName as keyof FakePlatform, methodName as string] as const,
+    [interfaceName, methodName] as const,
   );
   return async () => {
     await app.page.evaluate(() => window.dispatchEvent(new Event('resume')));
@@ -48,7 +48,7 @@ export async function configureFake<Name extends keyof FakePlatform>(
   await app.page.evaluate(
     ([interfaceKey, values]) =>
       void Object.assign(window.fakePlatform[interfaceKey], values),
-    [interfaceName as keyof FakePlatform, changes as object] as const,
+    [interfaceName, changes as object] as const,
   );
 }
 

@@ -21,15 +21,18 @@ export function SavedCodesNotice({
 }: SavedCodesNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const vault = useVault();
-  const savedCodes =
-    useQuery(useCallback(() => vault.loadCodes(serviceId), [serviceId, vault]))
-      .data ?? [];
+  const loadCodes = useCallback(
+    () => vault.loadCodes(serviceId),
+    [serviceId, vault],
+  );
+  const { data: savedCodes } = useQuery(loadCodes);
+  if (!savedCodes?.length) {
+    return null;
+  }
+
   const action = { label: t('form.replaceInstead'), onPress: onReplace };
 
-  if (
-    savedCodes.length > 0 &&
-    savedCodes.length + newCodes.length > MAX_CODES_PER_SERVICE
-  ) {
+  if (savedCodes.length + newCodes.length > MAX_CODES_PER_SERVICE) {
     return (
       <Banner
         tone="warning"
