@@ -31,13 +31,22 @@ export function DoubleTapGuard({
     top: number;
   } | null>(null);
 
+  const originRef = useRef<PagePoint>({ pageX: 0, pageY: 0 });
+
+  // `measure` can be asynchronous, so it runs when the touch starts. The blocked
+  // area then renders together with the result of the tap, never after it.
+  function measureOrigin(): boolean {
+    containerRef.current?.measure((_x, _y, _width, _height, pageX, pageY) => {
+      originRef.current = { pageX, pageY };
+    });
+    return false;
+  }
+
   const blockTaps = useCallback(({ pageX, pageY }: PagePoint) => {
-    containerRef.current?.measure((_x, _y, _width, _height, originX, originY) =>
-      setPosition({
-        left: pageX - originX - BLOCKED_AREA_SIZE / 2,
-        top: pageY - originY - BLOCKED_AREA_SIZE / 2,
-      }),
-    );
+    setPosition({
+      left: pageX - originRef.current.pageX - BLOCKED_AREA_SIZE / 2,
+      top: pageY - originRef.current.pageY - BLOCKED_AREA_SIZE / 2,
+    });
   }, []);
 
   useEffect(() => {
@@ -46,7 +55,12 @@ export function DoubleTapGuard({
   }, [position]);
 
   return (
-    <View ref={containerRef} collapsable={false} style={styles.container}>
+    <View
+      ref={containerRef}
+      onStartShouldSetResponderCapture={measureOrigin}
+      collapsable={false}
+      style={styles.container}
+    >
       <BlockTapsContext value={blockTaps}>{children}</BlockTapsContext>
       {position && (
         <View collapsable={false} style={[styles.blockedArea, position]} />
