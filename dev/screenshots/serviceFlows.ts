@@ -131,6 +131,8 @@ export const form: Flow = async (app, capture) => {
   await app.pressButtons('Back', 'More actions', 'Add more codes');
   await codesField.fill('6001 2345\n4821 9034');
   await capture('add-codes');
+  await codesField.fill('1. 6001 2345\n2. 7001 2345');
+  await capture('repeated-numbers');
   await app.pressButtons(
     'Back',
     'Discard',
