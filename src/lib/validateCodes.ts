@@ -33,7 +33,7 @@ function removeSeparators(value: string): string {
   return value.replace(/[\s-]/g, '');
 }
 
-function findLengthProblem(value: string): CodeProblem | null {
+export function findCodeLengthProblem(value: string): CodeProblem | null {
   if (value.length < MIN_CODE_LENGTH) {
     return { type: 'tooShort' };
   }
@@ -70,7 +70,9 @@ export function validateCodes(
     const displayNumber = listNumber ?? index + 1;
     const comparisonKey = removeSeparators(value);
     const problem =
-      findLengthProblem(value) ?? problemsOnRepeat.get(comparisonKey) ?? null;
+      findCodeLengthProblem(value) ??
+      problemsOnRepeat.get(comparisonKey) ??
+      null;
     if (!problem) {
       problemsOnRepeat.set(comparisonKey, { type: 'duplicate', displayNumber });
     }

@@ -2,15 +2,13 @@ import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import * as v from 'valibot';
 import {
   MAX_ACCOUNT_LABEL_LENGTH,
-  MAX_CODE_LENGTH,
   MAX_CODES_PER_SERVICE,
   MAX_LOW_THRESHOLD,
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
   MAX_SERVICE_COUNT,
-  MAX_STORED_CODE_LENGTH,
-  MIN_CODE_LENGTH,
 } from '../lib/limits';
+import { findCodeLengthProblem } from '../lib/validateCodes';
 import type { VaultExport } from '../lib/vaultExport';
 
 export const ATTACHMENT_FILE_NAME = 'sparekey-export.json';
@@ -44,8 +42,8 @@ function createStringSchema(
 const timestampSchema = createIntegerSchema(0, MAX_TIMESTAMP);
 
 const codeValueSchema = v.pipe(
-  createStringSchema(MIN_CODE_LENGTH, MAX_STORED_CODE_LENGTH),
-  v.check((value) => value.replace(/[\s-]/g, '').length <= MAX_CODE_LENGTH),
+  v.string(),
+  v.check((value) => findCodeLengthProblem(value) === null),
 );
 
 const codeSchema = v.pipe(

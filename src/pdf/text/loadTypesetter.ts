@@ -1,7 +1,7 @@
+import { formatCodePoint } from '../../lib/formatCodePoint';
 import type { FontLoader, FontName } from '../../platform/FontLoader';
 import { getCjkFonts } from './cjkFonts';
 import { EmbeddedFont } from './EmbeddedFont';
-import { formatHexCode } from './PdfFont';
 import type { Glyph, PdfFont } from './PdfFont';
 
 /** Characters that print nothing, or look like U+0020, even if a font maps them. */
@@ -23,8 +23,7 @@ export function hasPlaceholder(glyphs: Glyph[]): boolean {
 }
 
 function createPlaceholder(character: string, font: PdfFont): Glyph {
-  const codePoint = formatHexCode(character.codePointAt(0) ?? 0).toUpperCase();
-  const glyphs = Array.from(`⟨U+${codePoint}⟩`).flatMap(
+  const glyphs = Array.from(`⟨${formatCodePoint(character)}⟩`).flatMap(
     (part) => font.findGlyph(part) ?? [],
   );
   return {

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/ui/AppText';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { formatCodePoint } from '../../lib/formatCodePoint';
 import type { ExportInspection } from '../../vault/backup/exportPdf';
 
 /** Adds the code point that the page prints, because the character can be invisible. */
 function describeCharacter(character: string): string {
-  const hex = (character.codePointAt(0) ?? 0).toString(16).toUpperCase();
-  return `${character} U+${hex.padStart(4, '0')}`;
+  return `${character} ${formatCodePoint(character)}`;
 }
 
 interface ExportReviewSheetProps {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isPdfPasswordTooShort } from '../../lib/isPdfPasswordTooShort';
 import { MIN_PDF_PASSWORD_LENGTH } from '../../lib/limits';
 import type { ServiceSummary } from '../../lib/service';
 
@@ -30,7 +31,7 @@ export function useExportForm(services: ServiceSummary[]): ExportForm {
   const serviceIds = isChoosing ? [...chosenIds] : services.map(({ id }) => id);
 
   const errors: ExportForm['errors'] = {};
-  if (Array.from(password).length < MIN_PDF_PASSWORD_LENGTH) {
+  if (isPdfPasswordTooShort(password)) {
     errors.password = t('export.passwordTooShort', {
       min: MIN_PDF_PASSWORD_LENGTH,
     });

@@ -1,3 +1,4 @@
+import { isPdfPasswordTooShort } from '../../lib/isPdfPasswordTooShort';
 import { MIN_PDF_PASSWORD_LENGTH } from '../../lib/limits';
 import { runBestEffort } from '../../lib/runBestEffort';
 import { compareServicesByName } from '../../lib/searchServices';
@@ -102,7 +103,7 @@ export function exportPdf(
 ): Promise<ExportedPdf> {
   const { crypto, fontLoader } = context.platform;
   return runInSession(context, async (session) => {
-    if (password.length < MIN_PDF_PASSWORD_LENGTH) {
+    if (isPdfPasswordTooShort(password)) {
       throw new InvalidInputError(
         `password must have at least ${MIN_PDF_PASSWORD_LENGTH} characters`,
       );
